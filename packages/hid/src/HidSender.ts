@@ -46,6 +46,10 @@ export class HidSender {
     return this.link === 'open';
   }
 
+  get isTappingKeys(): boolean {
+    return this.keyboard.isTapping;
+  }
+
   get held(): HeldInput {
     return { holdActive: this.holdActive, buttonsDown: this.buttonsDown, pressedKeys: this.keyboard.down };
   }

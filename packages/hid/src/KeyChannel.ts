@@ -28,6 +28,10 @@ export class KeyChannel {
     this.retry = new Timer(clock);
   }
 
+  get isTapping(): boolean {
+    return this.tapTimer.pending;
+  }
+
   /** Returns whether the host has this state. */
   hold(keys: readonly number[], modifiers: number): boolean {
     const modifiersChanged = modifiers !== this.modifiers;

@@ -1,0 +1,21 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** What keyboards and dictation put in unasked, and what the user meant by it. Letters are never changed. */
+const PLAIN_FORMS: readonly (readonly [RegExp, string])[] = [
+  [/\r\n?|[\u0085\u2028\u2029]/g, '\n'],
+  [/[‘’‚‛′]/g, "'"],
+  [/[“”„‟″«»]/g, '"'],
+  [/[\u2010-\u2015\u2212]/g, '-'], // Hyphens, dashes and the minus sign
+  [/…/g, '...'],
+  [/[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g, ' '], // No-break, thin and wide spaces
+  [/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, ''], // Marks with no width, which the preview couldn't point at
+];
+
+export function plainText(text: string): string {
+  return PLAIN_FORMS.reduce((result, [pattern, plain]) => result.replace(pattern, plain), text);
+}
+
+/** Splits text as a reader counts it: an emoji, a flag or a letter with its accent is one. Hermes has no Intl.Segmenter. */
+export function charactersOf(text: string): string[] {
+  return [...splitGraphemes(text)];
+}
