@@ -1,0 +1,2 @@
+export { AirMouse } from './AirMouse';
+export type { AirEvent, AirSettings, AirTarget } from './types';

@@ -1,0 +1,73 @@
+import { add, dot, gapBetween, lengthOf, scale, ZERO, type Vector } from './vector';
+
+const BLOCK_SECONDS = 0.25;
+const BLOCKS_OF_REST = 6;
+/** In rad/s: above a gyroscope's own noise, and below the tremor of the steadiest hand. */
+const MAX_NOISE = 0.006;
+/** In rad/s. Every gyroscope has more noise than this, so a rate without any is a set value and not its bias. */
+const MIN_NOISE = 1e-6;
+/** How far a block's mean rate may lie from that of them all, in rad/s. Slow aiming speeds up and slows down. */
+const MAX_UNEVENNESS = 0.002;
+/** How far gravity may move from the first block to the last, in m/s². */
+const MAX_TILTING = 0.08;
+/** In rad/s. */
+const MAX_BIAS = 0.05;
+/** Two measurements of the same bias agree within this, in rad/s, */
+export const SAME_BIAS = 0.001;
+/** and each second between them allows this much more. */
+const BIAS_CREEP = 0.0002;
+
+type Block = { rate: Vector; force: Vector };
+
+/** Measures the gyroscope's bias while the device lies still, and tells that from slow, smooth aiming. */
+export class RestDetector {
+  private blocks: Block[] = [];
+  private seconds = 0;
+  private rateSum = ZERO;
+  private squareSum = 0;
+  private forceSum = ZERO;
+  private bias = ZERO;
+  private tolerance = MAX_BIAS;
+
+  /** Returns the bias, a few times a second, while the device is at rest. */
+  follow(rate: Vector, force: Vector, dt: number): Vector | null {
+    this.seconds += dt;
+    this.rateSum = add(this.rateSum, rate, dt);
+    this.squareSum += dot(rate, rate) * dt;
+    this.forceSum = add(this.forceSum, force, dt);
+    if (this.seconds < BLOCK_SECONDS) return null;
+
+    this.tolerance += BIAS_CREEP * this.seconds;
+    this.closeBlock();
+    const steady = this.steadyRate();
+    if (!steady || !this.couldBeBias(steady)) return null;
+    this.bias = steady;
+    this.tolerance = SAME_BIAS;
+    return steady;
+  }
+
+  private closeBlock(): void {
+    const rate = scale(this.rateSum, 1 / this.seconds);
+    const variance = this.squareSum / this.seconds - dot(rate, rate);
+    // Some drivers report exactly zero at rest.
+    const quiet = this.squareSum === 0 || (variance > MIN_NOISE ** 2 && variance < MAX_NOISE ** 2);
+    const block = { rate, force: scale(this.forceSum, 1 / this.seconds) };
+    this.blocks = quiet ? [...this.blocks, block].slice(-BLOCKS_OF_REST) : [];
+    this.seconds = this.squareSum = 0;
+    this.rateSum = this.forceSum = ZERO;
+  }
+
+  private steadyRate(): Vector | null {
+    const { blocks } = this;
+    const [first, last] = [blocks[0], blocks[BLOCKS_OF_REST - 1]];
+    if (!first || !last || gapBetween(first.force, last.force) > MAX_TILTING) return null;
+    const mean = blocks.reduce((sum, { rate }) => add(sum, rate, 1 / BLOCKS_OF_REST), ZERO);
+    return blocks.every(({ rate }) => gapBetween(rate, mean) < MAX_UNEVENNESS) ? mean : null;
+  }
+
+  /** Bias only creeps, except that it drops to nothing when Android recalibrates the gyroscope. */
+  private couldBeBias(rate: Vector): boolean {
+    const size = lengthOf(rate);
+    return size < SAME_BIAS || (size < MAX_BIAS && gapBetween(rate, this.bias) < this.tolerance);
+  }
+}
