@@ -53,7 +53,10 @@ export type HidDevice = EventSource<HidEvents> & {
    * `connectionChanged` says so again. False if the radio wouldn't start the call.
    */
   connect: (address: string) => boolean;
-  /** Hangs up on the host given to `connect`, or cancels the call to it. Reports then go nowhere. */
+  /**
+   * Hangs up on the host given to `connect`, or cancels the call to it. Reports then go nowhere.
+   * A cancelled call may end without any `disconnected`.
+   */
   disconnect: () => void;
   /** Hangs up on a host that called us. */
   dismiss: (address: string) => void;

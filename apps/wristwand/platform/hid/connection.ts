@@ -24,6 +24,8 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
   let call: Call | null = null;
   let connectedTo: string | null = null;
   let endingCall: Call | null = null;
+  /** The host whose next disconnection is our own doing. Android can take seconds to give up a call. */
+  let hungUpOn: string | null = null;
 
   function refuse(address: string | undefined): void {
     if (!call || call.address !== address || call.stage === 'refused') return;
@@ -44,14 +46,17 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
   function onConnected(address: string): void {
     announceEnding();
     connectedTo = address;
+    hungUpOn = null;
     if (call?.address === address) call.stage = 'connected';
     emit('connectionChanged', { address, status: 'connected' });
   }
 
   function onDisconnected(address: string): void {
+    const expected = hungUpOn === address;
+    if (expected) hungUpOn = null;
     if (connectedTo === address) connectedTo = null;
     announceEnding();
-    if (call?.address === address) {
+    if (call?.address === address && !expected) {
       endingCall = call;
       explanation.set(EXPLANATION_MS, announceEnding);
     } else emit('connectionChanged', { address, status: 'disconnected' });
@@ -77,8 +82,10 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
   });
 
   function hangUp(address: string): void {
+    if (!native.disconnect(address)) return;
+    hungUpOn = address;
     // A connection that is closing must not pass for a live one if the same host is chosen again at once.
-    if (native.disconnect(address) && connectedTo === address) connectedTo = null;
+    if (connectedTo === address) connectedTo = null;
   }
 
   return {

@@ -20,6 +20,7 @@ export type Lifecycle = EventSource<LifecycleEvents> & {
   startService: (notice: OngoingNotice) => void;
   stopService: () => void;
   keepScreenAwake: (on: boolean) => void;
+  /** Without this, the sensors and the clock can stand still while the screen is off. */
   keepProcessorAwake: (on: boolean) => void;
   wakeScreen: () => void;
   minimise: () => void;
