@@ -34,3 +34,16 @@ export const IDLE_CONNECTION: ConnectionState = {
 export function createConnectionStore(): ConnectionStore {
   return createStore(() => IDLE_CONNECTION);
 }
+
+/** Whether a link or a pairing exists or is being tried. */
+export function isLinkInUse({ status }: ConnectionState): boolean {
+  return status !== 'idle' && status !== 'failed';
+}
+
+export function isPairing({ status }: ConnectionState): boolean {
+  return status === 'advertising' || status === 'pairing';
+}
+
+export function isPairingError(error: ConnectionError | null): error is 'notDiscoverable' | 'pairingTimedOut' {
+  return error === 'notDiscoverable' || error === 'pairingTimedOut';
+}

@@ -9,6 +9,8 @@ export type Mode = (typeof MODES)[number];
 export type Panel = 'modeMenu' | 'media' | 'wearDrawer' | 'toolsDrawer';
 
 export type ControlState = HeldInput & {
+  /** The control screens are showing. The link can be up without them, while the user is in Devices or Settings. */
+  active: boolean;
   mode: Mode;
   panel: Panel | null;
   /** Pause is latched. */
@@ -22,6 +24,7 @@ export type ControlStore = StoreApi<ControlState>;
 
 export function createControlStore(): ControlStore {
   return createStore<ControlState>(() => ({
+    active: false,
     mode: 'air',
     holdActive: false,
     buttonsDown: 0,

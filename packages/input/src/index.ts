@@ -1,3 +1,4 @@
+export * from './air';
 export { LONG_PRESS_MS, SWIPE_KEYS, type CentreKey } from './keys/CentreGestures';
 export { CursorKeys, type CursorKeysEvent } from './keys/CursorKeys';
 export { arrowsOf, EDGE_SHARE, sameZone, type Band, type Zone } from './keys/zones';

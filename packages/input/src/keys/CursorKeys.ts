@@ -1,7 +1,7 @@
 import { KEY, type Clock, type HidSender } from '@wristwand/hid';
 
 import type { Finger, ScreenSize, TouchSink } from '../touch';
-import { CentreGestures, type CentreEvent } from './CentreGestures';
+import { CentreGestures, type CentreEvent, type CentreKey } from './CentreGestures';
 import { arrowsOf, sameZone, zoneAt, type Zone } from './zones';
 
 export type CursorKeysEvent = CentreEvent | { type: 'zones'; lit: readonly Zone[]; pressed: boolean };
@@ -10,17 +10,26 @@ type CursorKeysOptions = { sender: HidSender; clock: Clock; onEvent: (event: Cur
 
 /** A finger's role is fixed where it lands: from an edge it holds arrows, and from the centre it makes a gesture. */
 export class CursorKeys implements TouchSink {
-  size: ScreenSize = { width: 0, height: 0 };
   diagonals = false;
 
+  private size: ScreenSize = { width: 0, height: 0 };
   private readonly edgeFingers = new Map<number, Zone>();
   private readonly centre: CentreGestures;
 
   constructor(private readonly options: CursorKeysOptions) {
     this.centre = new CentreGestures(options.clock, (event) => {
-      if (event.type === 'key') options.sender.tapKey(KEY[event.key]);
-      options.onEvent(event);
+      if (event.type === 'key') this.tapKey(event.key);
+      else options.onEvent(event);
     });
+  }
+
+  setSize(size: ScreenSize): void {
+    this.size = size;
+  }
+
+  tapKey(key: CentreKey): void {
+    this.options.sender.tapKey(KEY[key]);
+    this.options.onEvent({ type: 'key', key });
   }
 
   down(finger: Finger): void {

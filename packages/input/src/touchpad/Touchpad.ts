@@ -34,9 +34,7 @@ type TouchpadOptions = { sender: HidSender; clock: Clock; onEvent: (event: Touch
  * 300 ms is on the same spot and inside the half second in which hosts see a double-click.
  */
 export class Touchpad implements TouchSink {
-  /** A tap here opens the mode menu instead of clicking. Every other gesture works here as anywhere. */
-  menuArea: ScreenRect | null = null;
-
+  private menuArea: ScreenRect | null = null;
   private state: State = 'idle';
   private enteredAt = 0;
   private readonly contacts = new Map<number, Contact>();
@@ -48,6 +46,11 @@ export class Touchpad implements TouchSink {
 
   constructor(private readonly options: TouchpadOptions) {
     this.timer = new Timer(options.clock);
+  }
+
+  /** A tap here opens the mode menu instead of clicking. Every other gesture works here as anywhere. */
+  setMenuArea(area: ScreenRect): void {
+    this.menuArea = area;
   }
 
   down(finger: Finger): void {

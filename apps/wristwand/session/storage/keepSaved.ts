@@ -1,0 +1,27 @@
+import type { Platform } from '@/platform/Platform';
+import { formatSaved, parseSaved } from '@/session/storage/savedFormat';
+import type { Stores } from '@/stores';
+
+export const SAVED_FILE = 'wristwand.json';
+const TEMPORARY_FILE = `${SAVED_FILE}.tmp`;
+
+/** Fills the saved store from its file, and from then on writes each change back. */
+export async function keepSaved({ files, hardware }: Platform, { saved, notice }: Stores): Promise<void> {
+  saved.setState(parseSaved(await files.read(SAVED_FILE).catch(() => null), hardware.formFactor));
+
+  let saving = false;
+  async function save(): Promise<void> {
+    if (saving) return;
+    saving = true;
+    const state = saved.getState();
+    try {
+      await files.write(TEMPORARY_FILE, formatSaved(state));
+      await files.rename(TEMPORARY_FILE, SAVED_FILE);
+    } catch {
+      notice.setState({ notice: 'saveFailed' });
+    }
+    saving = false;
+    if (saved.getState() !== state) await save();
+  }
+  saved.subscribe(() => void save());
+}

@@ -1,0 +1,25 @@
+import { charactersOf } from '@wristwand/hid';
+
+import type { BondedHost } from '@/platform/hid/HidDevice';
+import { t } from '@/translations';
+
+export const MAX_NAME_LENGTH = 32;
+
+/** A name is one line, whatever was pasted or dictated. */
+export function tidyName(name: string): string {
+  return name.replace(/\s+/g, ' ').trim();
+}
+
+export type NameProblem = 'empty' | 'tooLong';
+
+export function nameProblem(name: string): NameProblem | null {
+  if (name === '') return 'empty';
+  return charactersOf(name).length > MAX_NAME_LENGTH ? 'tooLong' : null;
+}
+
+/** A Bluetooth name can be missing, or 248 bytes long. The end of the address tells nameless hosts apart. */
+export function displayNameOf({ name, address }: Pick<BondedHost, 'name' | 'address'>): string {
+  const characters = charactersOf(tidyName(name ?? ''));
+  if (characters.length === 0) return t('devices.unnamed', { id: address.slice(-5) });
+  return (characters.length > MAX_NAME_LENGTH ? [...characters.slice(0, MAX_NAME_LENGTH - 1), '…'] : characters).join('');
+}
