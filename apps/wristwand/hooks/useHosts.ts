@@ -1,0 +1,8 @@
+import { useSessionState } from '@/hooks/useSession';
+import { listHosts, type ListedHost } from '@/session/Hosts';
+
+export function useHosts(): ListedHost[] {
+  const bonded = useSessionState('bluetooth', (state) => state.bonded);
+  const records = useSessionState('saved', (state) => state.hosts);
+  return listHosts(bonded, records);
+}

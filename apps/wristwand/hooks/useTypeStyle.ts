@@ -1,0 +1,16 @@
+import type { TextStyle } from 'react-native';
+
+import { palette, typeScale, type Tone, type TypeStyle } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
+
+/** A watch's layouts hold text up to 30% larger. */
+const MAX_GROWTH = { watch: 1.3, phone: 2 };
+
+export function useTypeStyle(kind: TypeStyle, tone: Tone): { style: TextStyle; maxFontSizeMultiplier: number } {
+  const device = useSession().platform.hardware.formFactor === 'phone' ? 'phone' : 'watch';
+  const { fontFamily, [device]: fontSize } = typeScale[kind];
+  return {
+    style: { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.25), color: palette[tone] },
+    maxFontSizeMultiplier: MAX_GROWTH[device],
+  };
+}
