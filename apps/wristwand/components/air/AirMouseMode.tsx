@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DrawerTab } from '@/components/air/DrawerTab';
+import { PhoneButtons } from '@/components/air/PhoneButtons';
+import { ToolsDrawer } from '@/components/air/ToolsDrawer';
+import { WatchButtons } from '@/components/air/WatchButtons';
+import { WearDrawer } from '@/components/air/WearDrawer';
+import { chipArea, ModeChip } from '@/components/control/ModeChip';
+import { Prompt } from '@/components/ui/Prompt';
+import { TouchSurface } from '@/components/ui/TouchSurface';
+import { palette, TARGET } from '@/constants/theme';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSession, useSessionState } from '@/hooks/useSession';
+import { t } from '@/translations';
+import { placeAt } from '@/utils/placeAt';
+
+const TAB_WIDTH = 76;
+
+export function AirMouseMode(): ReactNode {
+  const { controls } = useSession();
+  const display = useDisplay();
+  const hasGyroscope = useSessionState('control', (state) => state.hasGyroscope);
+  const covered = useSessionState('control', ({ panel }) => panel !== null);
+
+  if (!hasGyroscope) {
+    const actions = [
+      { label: t('modes.name.touchpad'), onPress: () => controls.setMode('touchpad') },
+      { label: t('modes.menu'), onPress: () => controls.showPanel('modeMenu') },
+    ];
+    return <Prompt icon="air" title={t('air.noGyroscope')} body={t('air.needsGyroscope')} actions={actions} />;
+  }
+
+  // The chip and the tab lie over the buttons, and a swipe that starts on either is the background's.
+  const background = controls.air.touchesOn('background');
+  const width = TAB_WIDTH * display.scale;
+  const bottom = display.height - (display.phone ? display.insets.bottom : 0);
+
+  return (
+    <>
+      <View collapsable={false} aria-hidden={covered} style={styles.fill}>
+        <TouchSurface sink={background} style={styles.fill} />
+        {display.phone ? <PhoneButtons /> : <WatchButtons />}
+        <TouchSurface sink={background} style={placeAt(chipArea(display))}>
+          <ModeChip />
+        </TouchSurface>
+        <TouchSurface
+          sink={background}
+          style={placeAt({ x: (display.width - width) / 2, y: bottom - TARGET, width, height: TARGET })}
+        >
+          <DrawerTab />
+        </TouchSurface>
+      </View>
+      <WearDrawer />
+      <ToolsDrawer />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, backgroundColor: palette.background },
+});

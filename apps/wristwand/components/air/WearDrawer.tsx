@@ -1,0 +1,44 @@
+import type { WearMode } from '@wristwand/input';
+import type { ReactNode } from 'react';
+
+import { Drawer } from '@/components/air/Drawer';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Label } from '@/components/ui/Label';
+import type { RoundButtonProps } from '@/components/ui/RoundButton';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSession, useSessionState } from '@/hooks/useSession';
+import { changeSettings } from '@/stores/saved';
+import { t } from '@/translations';
+
+const LEFT_TO_RIGHT: readonly WearMode[] = ['leftWrist', 'hand', 'rightWrist'];
+
+/** Narrow enough on a watch that both two-word captions wrap. */
+const COLUMN = 50;
+
+export function WearDrawer(): ReactNode {
+  const { stores, controls, platform } = useSession();
+  const { phone, scale } = useDisplay();
+  const current = useSessionState('saved', ({ settings }) => settings.wearMode);
+
+  const choice = (wearMode: WearMode): RoundButtonProps => ({
+    icon: wearMode === 'hand' ? 'hand' : 'watch',
+    label: t(`air.wear.${wearMode}`),
+    role: 'radio',
+    lit: wearMode === current,
+    style: !phone && { width: COLUMN * scale },
+    onPress: () => {
+      changeSettings(stores.saved, { wearMode });
+      platform.hardware.tick();
+      controls.showPanel(null);
+    },
+  });
+
+  return (
+    <Drawer panel="wearDrawer">
+      <Label kind="title" role="heading">
+        {t('air.wornOn')}
+      </Label>
+      <ButtonRow buttons={LEFT_TO_RIGHT.map(choice)} />
+    </Drawer>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Page } from '@/components/ui/Page';
+import { PanelHeading } from '@/components/control/PanelHeading';
+import { PillButton } from '@/components/ui/PillButton';
+import type { RoundButtonProps } from '@/components/ui/RoundButton';
+import { space } from '@/constants/theme';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSession, useSessionState } from '@/hooks/useSession';
+import type { Mode } from '@/stores/control';
+import { t } from '@/translations';
+
+export function ModeMenu(): ReactNode {
+  const { controls } = useSession();
+  const { phone, round } = useDisplay();
+  const current = useSessionState('control', ({ mode }) => mode);
+
+  const choice = (mode: Mode): RoundButtonProps => ({
+    icon: mode,
+    label: t(`modes.name.${mode}`),
+    caption: t(`modes.short.${mode}`),
+    role: 'radio',
+    lit: mode === current,
+    onPress: () => controls.setMode(mode),
+  });
+  const media: RoundButtonProps = { icon: 'play', label: t('media.title'), onPress: () => controls.showPanel('media') };
+  const devices: RoundButtonProps = { icon: 'computer', label: t('devices.title'), onPress: () => controls.leave() };
+
+  // The longest captions take the middle column, where a circle has room for them.
+  return (
+    <Page top={0.15}>
+      {phone ? <PanelHeading /> : null}
+      <View style={phone ? styles.onPhone : styles.onWatch}>
+        <ButtonRow buttons={[choice('air'), { ...choice('touchpad'), style: round && styles.raised }, choice('keys')]} />
+        <ButtonRow buttons={[media, { ...choice('keyboard'), style: round && styles.lowered }, devices]} />
+      </View>
+      <PillButton label={t('common.close')} onPress={() => controls.showPanel(null)} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  onWatch: { paddingBottom: 36 },
+  onPhone: { gap: space.wide, paddingBottom: space.wide },
+  raised: { top: -space.large },
+  lowered: { top: space.large },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { draftNotes } from '@/components/keyboard/draftNotes';
+import { DraftField } from '@/components/keyboard/DraftField';
+import { DraftText } from '@/components/keyboard/DraftText';
+import { Note } from '@/components/ui/Note';
+import { corner, palette, space } from '@/constants/theme';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSessionState } from '@/hooks/useSession';
+import { t } from '@/translations';
+
+/** About two lines on a watch. A longer text gets a taller card. */
+const SHORT_TEXT = 36;
+
+type DraftCardProps = { characters: readonly string[]; editing: boolean; onEditing: (editing: boolean) => void };
+
+/** The text that will be sent, and what there is to say about it. Editing doesn't change its height, so no button moves. */
+export function DraftCard({ characters, editing, onEditing }: DraftCardProps): ReactNode {
+  const { phone, scale } = useDisplay();
+  const notes = draftNotes(
+    characters,
+    useSessionState('draft', ({ result }) => result),
+  );
+  const minHeight = (characters.length > SHORT_TEXT ? 92 : 52) * scale;
+  const empty = !editing && characters.length === 0;
+
+  return (
+    <View style={[styles.card, phone ? styles.onPhone : styles.onWatch, editing && styles.editing, { minHeight }]}>
+      {editing ? <DraftField onDone={() => onEditing(false)} style={styles.text} /> : null}
+      {editing || empty ? null : <DraftText characters={characters} onEdit={() => onEditing(true)} style={styles.text} />}
+      {empty && notes.length === 0 ? <Note>{t('keyboard.placeholder')}</Note> : null}
+      {notes.map(({ key, text, tone }) => (
+        <Note key={key} announce={key !== 'counter'} tone={tone}>
+          {text}
+        </Note>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center', borderWidth: 1, borderColor: palette.control, backgroundColor: palette.surface },
+  // It tucks under the chip's touch target, which is taller than the chip.
+  onWatch: {
+    marginTop: -space.large,
+    marginHorizontal: '5%',
+    paddingHorizontal: space.tight,
+    paddingVertical: space.tight,
+    borderRadius: corner.card,
+    zIndex: -1,
+  },
+  onPhone: { flexGrow: 1, gap: space.tight, marginVertical: space.small, padding: space.large, borderRadius: corner.panel },
+  editing: { borderColor: palette.accent },
+  text: { flexGrow: 1, flexBasis: 24, marginHorizontal: 6, marginTop: 2 },
+});

@@ -1,0 +1,59 @@
+import { charactersOf } from '@wristwand/hid';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { ModeChip } from '@/components/control/ModeChip';
+import { DraftCard } from '@/components/keyboard/DraftCard';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import type { RoundButtonProps } from '@/components/ui/RoundButton';
+import { useSession, useSessionState } from '@/hooks/useSession';
+import { MAX_TEXT_LENGTH } from '@/stores/draft';
+import { t } from '@/translations';
+
+export function DraftPage(): ReactNode {
+  const { controls, platform } = useSession();
+  const { composer } = controls;
+  const { text, capsLock, result } = useSessionState('draft', (state) => state);
+  const characters = useMemo(() => charactersOf(text), [text]);
+  const [editing, setEditing] = useState(false);
+  const sendable = text !== '' && characters.length <= MAX_TEXT_LENGTH;
+
+  const clear = (): void => {
+    setEditing(false);
+    composer.setText('');
+  };
+
+  const main: RoundButtonProps[] = [
+    { icon: 'keyboard', label: t('keyboard.type'), onPress: () => setEditing(true) },
+    { icon: 'send', label: t('keyboard.send'), lit: sendable, disabled: !sendable, onPress: () => composer.send() },
+    { icon: 'microphone', label: t('keyboard.speak'), onPress: () => void composer.speak() },
+  ];
+  const corrections: RoundButtonProps[] = [
+    { icon: 'close', label: t('keyboard.clear'), disabled: text === '', onPress: clear },
+    { icon: 'backspace', label: t('keys.name.backspace'), onPress: () => composer.tapKey('backspace') },
+    { icon: 'enter', label: t('keys.name.enter'), onPress: () => composer.tapKey('enter') },
+  ];
+
+  return (
+    <Page top={0}>
+      <ModeChip />
+      <DraftCard characters={characters} editing={editing} onEditing={setEditing} />
+      {capsLock ? (
+        <ListRow
+          icon="warning"
+          label={t('keyboard.capsLock')}
+          detail={t('keyboard.capsLockOff')}
+          detailTone="accent"
+          onPress={() => composer.turnOffCapsLock()}
+        />
+      ) : null}
+      <ButtonRow buttons={main} />
+      <ButtonRow buttons={corrections} />
+      {result?.kind === 'notHeard' && result.reason === 'microphoneDenied' ? (
+        <PillButton label={t('common.openSettings')} onPress={platform.permissions.openAppSettings} />
+      ) : null}
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Note } from '@/components/ui/Note';
+import { RingPage } from '@/components/ui/RingPage';
+import { useSession } from '@/hooks/useSession';
+import { t } from '@/translations';
+
+type SendingProps = { done: number; total: number };
+
+export function Sending({ done, total }: SendingProps): ReactNode {
+  const { composer } = useSession().controls;
+
+  return (
+    <RingPage
+      fill={done / total}
+      icon="send"
+      role="progressbar"
+      figure={`${Math.floor((100 * done) / total)}%`}
+      action={{ icon: 'stop', label: t('keyboard.stop'), onPress: () => composer.stopSending() }}
+    >
+      <Note announce>{t('keyboard.sending')}</Note>
+    </RingPage>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Finger, ScreenPoint, TouchSink } from '@wristwand/input';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { chipArea, ModeChip } from '@/components/control/ModeChip';
+import { FingerMark } from '@/components/touchpad/FingerMark';
+import { Fading } from '@/components/ui/Fading';
+import { Note } from '@/components/ui/Note';
+import { TouchSurface } from '@/components/ui/TouchSurface';
+import { corner, HINT_MS, palette, space } from '@/constants/theme';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSession } from '@/hooks/useSession';
+import { t } from '@/translations';
+import { placeAt } from '@/utils/placeAt';
+
+const HINTS = ['tap', 'hold', 'twoFingers'] as const;
+
+/** Passes touches on first, so that drawing never delays a report, and then says where the fingers are. */
+function watched(sink: TouchSink, onFingers: (fingers: Finger[]) => void): TouchSink {
+  const fingers = new Map<number, Finger>();
+  const show = (): void => onFingers([...fingers.values()]);
+  return {
+    down: (finger) => {
+      sink.down(finger);
+      fingers.set(finger.id, finger);
+      show();
+    },
+    move: (finger) => {
+      sink.move(finger);
+      if (fingers.has(finger.id)) fingers.set(finger.id, finger);
+      show();
+    },
+    up: (finger) => {
+      sink.up(finger);
+      fingers.delete(finger.id);
+      show();
+    },
+    cancel: () => {
+      sink.cancel();
+      fingers.clear();
+      show();
+    },
+  };
+}
+
+export function TouchpadMode(): ReactNode {
+  const { touchpad } = useSession().controls;
+  const display = useDisplay();
+  const menuArea = chipArea(display);
+  useEffect(() => touchpad.setMenuArea(menuArea));
+
+  const [touched, setTouched] = useState(false);
+  const fingers = useSharedValue<ScreenPoint[]>([]);
+  const sink = useMemo(
+    () =>
+      watched(touchpad, (now) => {
+        fingers.set(now);
+        if (now.length > 0) setTouched(true);
+      }),
+    [touchpad, fingers],
+  );
+
+  return (
+    <TouchSurface sink={sink} style={styles.pad}>
+      <View role="region" aria-label={t('modes.name.touchpad')} style={[styles.rim, display.round && styles.round]} />
+      {touched ? null : (
+        <Fading afterMs={HINT_MS} style={styles.hints}>
+          {HINTS.map((hint) => (
+            <Note key={hint}>{t(`touchpad.hint.${hint}`)}</Note>
+          ))}
+        </Fading>
+      )}
+      <FingerMark fingers={fingers} index={0} />
+      <FingerMark fingers={fingers} index={1} />
+      <View style={placeAt(menuArea)}>
+        <ModeChip passive />
+      </View>
+    </TouchSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flex: 1, backgroundColor: palette.surface },
+  rim: { flex: 1, margin: space.tight, borderRadius: corner.panel, borderWidth: 1, borderColor: palette.control },
+  round: { borderRadius: corner.pill },
+  hints: { gap: space.tight, width: '80%', paddingTop: space.small },
+});

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Note } from '@/components/ui/Note';
+import { PillButton } from '@/components/ui/PillButton';
+import { SubPage } from '@/components/ui/SubPage';
+import { TextField } from '@/components/ui/TextField';
+import { corner, palette, space, TARGET } from '@/constants/theme';
+import { useHosts } from '@/hooks/useHosts';
+import { useSession } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/routes';
+import { t } from '@/translations';
+import { MAX_NAME_LENGTH, type NameProblem } from '@/utils/hostNames';
+
+export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): ReactNode {
+  const { address } = route.params;
+  const { hosts } = useSession();
+  const current = useHosts().find((host) => host.address === address)?.name ?? '';
+  const [typed, setTyped] = useState(current);
+  const [problem, setProblem] = useState<NameProblem | null>(null);
+
+  const save = (): void => {
+    const found = hosts.rename(address, typed);
+    setProblem(found);
+    if (!found) navigation.goBack();
+  };
+
+  return (
+    <SubPage title={t('devices.rename')}>
+      <TextField
+        label={t('devices.name')}
+        defaultValue={current}
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        style={styles.field}
+      />
+      {problem ? (
+        <Note announce tone="bad">
+          {t(`devices.nameProblem.${problem}`, { max: MAX_NAME_LENGTH })}
+        </Note>
+      ) : null}
+      <PillButton primary label={t('devices.save')} onPress={save} />
+    </SubPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: TARGET,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.medium,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.surface,
+  },
+});

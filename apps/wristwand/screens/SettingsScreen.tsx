@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { SubPage } from '@/components/ui/SubPage';
+import { useSession, useSessionState } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/routes';
+import { changeSettings, type Toggle } from '@/stores/saved';
+import { t } from '@/translations';
+
+const TOGGLES: readonly Toggle[] = ['stabilize', 'diagonalKeys', 'reducedRate', 'stayConnectedMinimized'];
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { saved } = useSession().stores;
+  const settings = useSessionState('saved', (state) => state.settings);
+
+  return (
+    <SubPage title={t('settings.title')}>
+      {TOGGLES.map((toggle) => (
+        <ListRow
+          key={toggle}
+          label={t(`settings.${toggle}`)}
+          checked={settings[toggle]}
+          onPress={() => changeSettings(saved, { [toggle]: !settings[toggle] })}
+        />
+      ))}
+      <ListRow icon="info" label={t('settings.about')} onPress={() => navigation.navigate('About')} />
+    </SubPage>
+  );
+}
