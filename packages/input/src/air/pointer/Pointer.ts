@@ -4,18 +4,19 @@ import type { AirSettings, Counts } from '../types';
 import { COUNTS_PER_RADIAN, toFormulaAxes, turnOf } from './formulas';
 import { Fusion } from './Fusion';
 import { Leveller } from './Leveller';
+import { forceOf, gyroOf } from './readings';
+import { RestDetector } from './RestDetector';
 import { SampleTimes } from './SampleTimes';
 import { Stabiliser } from './Stabiliser';
 import { TremorDamper } from './TremorDamper';
-
-/** In rad/s: beyond a gyroscope with all three axes at the end of their range. */
-const MAX_RATE = 70;
+import { ZERO } from './vector';
 
 export type Step = Counts & { seconds: number };
 
 /** Runs each sample through the stages that turn it into pointer movement. */
 export class Pointer {
   private times = new SampleTimes();
+  private readonly rest = new RestDetector();
   private readonly fusion = new Fusion();
   private leveller = new Leveller();
   private steadying: { stabiliser: Stabiliser; damper: TremorDamper } | null = null;
@@ -33,13 +34,21 @@ export class Pointer {
 
   /** Null for a sample that is broken, or tells nothing new. */
   step(sample: MotionSample, { wearMode, rotation, stabilise }: AirSettings): Step | null {
-    const { t, gx, gy, gz } = sample;
-    const readable = gx * gx + gy * gy + gz * gz < MAX_RATE * MAX_RATE;
-    const seconds = readable ? this.times.durationOf(t) : 0;
+    const reading = gyroOf(sample);
+    if (!reading) return null;
+    const seconds = this.times.durationOf(sample.t);
     if (seconds === 0) return null;
 
-    let gyro = toFormulaAxes(this.fusion.follow(sample, seconds), rotation);
-    const { up, rested } = this.fusion;
+    const force = forceOf(sample);
+    const restingRate = this.rest.follow(reading, force ?? ZERO, seconds);
+    if (restingRate) {
+      this.fusion.learnAtRest(restingRate);
+      // At rest the remainders hold only noise, which would add up to a count now and then.
+      this.clearRemainders();
+    }
+
+    let gyro = toFormulaAxes(this.fusion.follow(reading, force, seconds), rotation);
+    const { up } = this.fusion;
     if (up) gyro = this.leveller.apply(gyro, toFormulaAxes(up, rotation), wearMode);
     let turn = turnOf(gyro, wearMode);
 
@@ -50,8 +59,6 @@ export class Pointer {
       this.steadying = null;
     }
 
-    // At rest the remainders hold only noise, which would add up to a count now and then.
-    if (rested) this.clearRemainders();
     const gain = COUNTS_PER_RADIAN * seconds;
     return { x: this.x.take(turn.x * gain), y: this.y.take(turn.y * gain), seconds };
   }

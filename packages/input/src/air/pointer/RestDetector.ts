@@ -1,19 +1,19 @@
 import { add, dot, gapBetween, lengthOf, scale, ZERO, type Vector } from './vector';
 
 const BLOCK_SECONDS = 0.25;
-const BLOCKS_OF_REST = 6;
+const BLOCKS_OF_REST = 5;
 /** In rad/s: above a gyroscope's own noise, and below the tremor of the steadiest hand. */
-const MAX_NOISE = 0.006;
+const MAX_NOISE = 0.008;
 /** In rad/s. Every gyroscope has more noise than this, so a rate without any is a set value and not its bias. */
 const MIN_NOISE = 1e-6;
 /** How far a block's mean rate may lie from that of them all, in rad/s. Slow aiming speeds up and slows down. */
 const MAX_UNEVENNESS = 0.002;
 /** How far gravity may move from the first block to the last, in m/s². */
-const MAX_TILTING = 0.08;
+const MAX_TILTING = 0.05;
 /** In rad/s. */
 const MAX_BIAS = 0.05;
 /** Two measurements of the same bias agree within this, in rad/s, */
-export const SAME_BIAS = 0.001;
+const SAME_BIAS = 0.001;
 /** and each second between them allows this much more. */
 const BIAS_CREEP = 0.0002;
 
@@ -40,10 +40,7 @@ export class RestDetector {
     this.tolerance += BIAS_CREEP * this.seconds;
     this.closeBlock();
     const steady = this.steadyRate();
-    if (!steady || !this.couldBeBias(steady)) return null;
-    this.bias = steady;
-    this.tolerance = SAME_BIAS;
-    return steady;
+    return steady && this.acceptAsBias(steady) ? steady : null;
   }
 
   private closeBlock(): void {
@@ -66,8 +63,17 @@ export class RestDetector {
   }
 
   /** Bias only creeps, except that it drops to nothing when Android recalibrates the gyroscope. */
-  private couldBeBias(rate: Vector): boolean {
-    const size = lengthOf(rate);
-    return size < SAME_BIAS || (size < MAX_BIAS && gapBetween(rate, this.bias) < this.tolerance);
+  private acceptAsBias(rate: Vector): boolean {
+    const change = add(rate, this.bias, -1);
+    if (lengthOf(change) < this.tolerance && lengthOf(rate) < MAX_BIAS) {
+      // Followed no faster than it can creep, or a gentle start to a movement would lead it away.
+      this.bias = add(this.bias, change, 1 - SAME_BIAS / this.tolerance);
+    } else if (lengthOf(rate) < SAME_BIAS) {
+      this.bias = rate;
+    } else {
+      return false;
+    }
+    this.tolerance = SAME_BIAS;
+    return true;
   }
 }

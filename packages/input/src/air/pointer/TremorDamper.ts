@@ -3,15 +3,18 @@ import { Notch } from './Notch';
 import { TremorDetector } from './TremorDetector';
 
 /** Together these cover tremor from 4 to 9 Hz. */
-const LOW_HZ = 4.4;
-const HIGH_HZ = 6.8;
-// In seconds. Tremor comes and goes, so the damping comes quickly and outstays it.
-const FADE_IN = 0.15;
-const LINGER = 1.5;
-const FADE_OUT = 1;
+const LOW_HZ = 4.2;
+const HIGH_HZ = 6.5;
+/** Tremor comes and goes, so the damping outstays it: by this many seconds for each that it lasted, up to a limit. */
+const LINGER_PER_SECOND = 5;
+const MAX_LINGER_SECONDS = 4;
+const FADE_IN_SECONDS = 0.2;
+const FADE_OUT_SECONDS = 0.5;
 
-class Axis {
+class DampedAxis {
   readonly detector = new TremorDetector();
+  /** The latest rate, filtered. */
+  smooth = 0;
   private readonly low = new Notch(LOW_HZ);
   private readonly high = new Notch(HIGH_HZ);
   /** In radians: how far the arm is from its filtered path, and how much of that the pointer has been spared. */
@@ -19,7 +22,8 @@ class Axis {
   private withheld = 0;
 
   damp(rate: number, strength: number, dt: number): number {
-    this.shake += (rate - this.high.apply(this.low.apply(rate, dt), dt)) * dt;
+    this.smooth = this.high.apply(this.low.apply(rate, dt), dt);
+    this.shake += (rate - this.smooth) * dt;
     const before = this.withheld;
     this.withheld = strength * this.shake;
     return rate - (this.withheld - before) / dt;
@@ -28,18 +32,22 @@ class Axis {
 
 /** Filters the pointer's path, but only while the hand shakes. What it holds back it gives later, so no reach falls short. */
 export class TremorDamper {
-  private readonly x = new Axis();
-  private readonly y = new Axis();
-  private calmSeconds = Infinity;
+  private readonly x = new DampedAxis();
+  private readonly y = new DampedAxis();
+  private linger = 0;
   private strength = 0;
 
   /** Tremor is sought in `raw`, which no dead zone has touched, and taken out of `turn`. */
   apply(turn: Turn, raw: Turn, dt: number): Turn {
-    const shakesAcross = this.x.detector.follow(raw.x, dt);
-    const shakesUpright = this.y.detector.follow(raw.y, dt);
-    this.calmSeconds = shakesAcross || shakesUpright ? 0 : this.calmSeconds + dt;
-    this.strength =
-      this.calmSeconds < LINGER ? Math.min(1, this.strength + dt / FADE_IN) : Math.max(0, this.strength - dt / FADE_OUT);
-    return { x: this.x.damp(turn.x, this.strength, dt), y: this.y.damp(turn.y, this.strength, dt) };
+    const { x, y } = this;
+    const speed = Math.abs(x.smooth) + Math.abs(y.smooth);
+    const shakesAcross = x.detector.follow(raw.x, speed, dt);
+    const shakesUpright = y.detector.follow(raw.y, speed, dt);
+    if (shakesAcross || shakesUpright) this.linger = Math.min(this.linger + LINGER_PER_SECOND * dt, MAX_LINGER_SECONDS);
+    else this.linger = Math.max(this.linger - dt, 0);
+
+    if (this.linger > 0) this.strength = Math.min(this.strength + dt / FADE_IN_SECONDS, 1);
+    else this.strength = Math.max(this.strength - dt / FADE_OUT_SECONDS, 0);
+    return { x: x.damp(turn.x, this.strength, dt), y: y.damp(turn.y, this.strength, dt) };
   }
 }

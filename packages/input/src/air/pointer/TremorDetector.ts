@@ -1,9 +1,9 @@
 /** How far the rate must come back from a peak to have reversed, in rad/s. The dead zone takes care of less. */
-const MIN_SWING = 0.12;
+const MIN_SWING = 0.1;
 /** Half a cycle at 3 Hz, in seconds. Deliberate movement reverses more slowly. */
 const MAX_SWING_SECONDS = 0.17;
 /** A reach with a correction, or the knock of a tap, has fewer quick reversals in a row than this. */
-const SWINGS_OF_TREMOR = 4;
+const SWINGS_OF_TREMOR = 5;
 
 /** Watches one axis for a rate that keeps reversing at the pace of tremor. */
 export class TremorDetector {
@@ -12,13 +12,14 @@ export class TremorDetector {
   private seconds = Infinity;
   private swings = 0;
 
-  follow(rate: number, dt: number): boolean {
+  /** `speed` is the arm's without its tremor. No fast arm is smooth, so a swing has to exceed that too. */
+  follow(rate: number, speed: number, dt: number): boolean {
     this.seconds += dt;
     if (this.seconds > MAX_SWING_SECONDS) this.swings = 0;
     const retreat = this.rising ? this.peak - rate : rate - this.peak;
     if (retreat < 0) {
       this.peak = rate;
-    } else if (retreat > MIN_SWING) {
+    } else if (retreat > MIN_SWING + speed) {
       this.peak = rate;
       this.rising = !this.rising;
       this.seconds = 0;

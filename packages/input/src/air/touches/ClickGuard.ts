@@ -3,7 +3,7 @@ import type { Clock, HidSender } from '@wristwand/hid';
 import { continues, countsBetween, sizeOf, stepBetween } from '../counts';
 import { COUNTS_PER_DEGREE } from '../pointer/formulas';
 import type { Counts } from '../types';
-import { findAim } from './findAim';
+import { findAim, findSetOff } from './aim';
 import { Trail } from './Trail';
 
 /** How long the arm wobbles after a finger lands or lifts. */
@@ -22,7 +22,7 @@ const DOUBLE_CLICK_MS = 400;
 export const GRIP = { none: 0, resting: 1, undecided: 2, frozen: 3 } as const;
 export type Grip = (typeof GRIP)[keyof typeof GRIP];
 
-/** Two places on the trail: where the pointer waits, and where deliberate movement would be measured from. */
+/** Two places on the arm's trail: where the pointer waits, and where deliberate movement is measured from. */
 type Pin = { aim: Counts; origin: Counts };
 
 /** Keeps the pointer where it was aimed while a finger works the device, and lets deliberate movement through. */
@@ -31,9 +31,8 @@ export class ClickGuard {
   private grip: Grip = GRIP.none;
   private pin: Pin | null = null;
   private wobblesUntil = -Infinity;
-  private clickedAt = -Infinity;
-  /** The pointer's movement since then. */
-  private sinceClick: Counts = { x: 0, y: 0 };
+  private pressedAt = -Infinity;
+  private sentSincePress: Counts = { x: 0, y: 0 };
 
   constructor(
     private readonly sender: HidSender,
@@ -46,22 +45,19 @@ export class ClickGuard {
   }
 
   move(step: Counts): void {
-    if (step.x !== 0 || step.y !== 0) {
-      this.trail.extend(step.x, step.y, this.clock.now());
-      if (!this.pin) this.send(step);
-    }
-    if (this.pin) this.review(this.pin);
+    const now = this.clock.now();
+    this.trail.extend(step, now);
+    if (this.pin) this.review(this.pin, now);
+    else this.send(step);
   }
 
   /** A finger reached the screen or the crown `agoMs` ago: takes the pointer back to where it was aimed. */
   touched(agoMs = 0): void {
     const now = this.clock.now();
-    const origin = this.trail.placeAt(now);
-    if (!this.pin) {
-      this.pin = { aim: this.aimAt(now - agoMs), origin };
-      this.send(stepBetween(origin, this.pin.aim));
-    }
     this.wobblesUntil = now + WOBBLE_MS;
+    if (this.pin) return;
+    this.pin = { aim: this.aimAt(now - agoMs), origin: this.trail.placeAt(now) };
+    this.send(stepBetween(this.pin.origin, this.pin.aim));
   }
 
   /** A finger left: holds the pointer where it is. */
@@ -71,51 +67,54 @@ export class ClickGuard {
   }
 
   /** A button went down here, and a second click may be meant to land on the first. */
-  clicked(): void {
-    this.clickedAt = this.clock.now();
-    this.sinceClick = { x: 0, y: 0 };
+  pressed(): void {
+    this.pressedAt = this.clock.now();
+    this.sentSincePress = { x: 0, y: 0 };
   }
 
   setGrip(grip: Grip): void {
     this.grip = grip;
+    // A finger that was resting can start to swipe while the pointer is on the move.
     if (grip === GRIP.frozen) this.touched();
-    if (this.pin) this.review(this.pin);
+    if (this.pin) this.review(this.pin, this.clock.now());
   }
 
   /** Drops the movement that is held back, and the past that a touch could return to. */
   reset(): void {
-    this.trail.forget();
+    this.trail.forgetUntil(this.clock.now());
     this.pin = this.grip >= GRIP.undecided ? this.pinHere() : null;
-    this.clickedAt = -Infinity;
+    this.pressedAt = -Infinity;
   }
 
   private aimAt(touchedAt: number): Counts {
     const aim = findAim(this.trail, touchedAt);
-    const lastClick = stepBetween(this.sinceClick, this.trail);
-    return touchedAt - this.clickedAt < DOUBLE_CLICK_MS && countsBetween(aim, lastClick) < WOBBLE ? lastClick : aim;
+    const lastPress = stepBetween(this.sentSincePress, this.trail);
+    return touchedAt - this.pressedAt < DOUBLE_CLICK_MS && countsBetween(aim, lastPress) < WOBBLE ? lastPress : aim;
   }
 
-  private review(pin: Pin): void {
+  private review(pin: Pin, now: number): void {
     const { trail, grip } = this;
-    if (grip === GRIP.frozen) {
-      trail.forget();
-      this.pin = this.pinHere();
-      return;
-    }
+    if (grip === GRIP.frozen) return this.reset();
     // An arm that springs back from the jolt has not set off on a drag.
     if (countsBetween(pin.aim, trail) < countsBetween(pin.origin, trail)) pin.origin = pin.aim;
     if (grip === GRIP.undecided) return;
 
-    const wobbling = this.clock.now() < this.wobblesUntil;
+    const settled = now >= this.wobblesUntil;
     const moved = stepBetween(pin.origin, trail);
-    if (sizeOf(moved) > (wobbling || grip === GRIP.none ? WOBBLE : DRAG_SLOP)) {
-      this.pin = null;
+    if (sizeOf(moved) > (settled && grip === GRIP.resting ? DRAG_SLOP : WOBBLE)) {
       // What looked like a jolt was the start of this movement, if the two line up.
-      this.send(continues(stepBetween(pin.aim, pin.origin), moved) ? stepBetween(pin.aim, trail) : moved);
-    } else if (!wobbling && grip === GRIP.none) {
-      this.pin = null;
-      trail.forget();
+      this.unpin(continues(stepBetween(pin.aim, pin.origin), moved) ? pin.aim : pin.origin);
+    } else if (settled && grip === GRIP.none) {
+      const setOff = findSetOff(trail, now);
+      trail.forgetUntil(setOff);
+      this.unpin(trail.placeAt(setOff));
     }
+  }
+
+  /** The pointer catches up with what the arm has done since it was at `place`. */
+  private unpin(place: Counts): void {
+    this.pin = null;
+    this.send(stepBetween(place, this.trail));
   }
 
   private pinHere(): Pin {
@@ -124,8 +123,8 @@ export class ClickGuard {
   }
 
   private send({ x, y }: Counts): void {
-    this.sinceClick.x += x;
-    this.sinceClick.y += y;
+    this.sentSincePress.x += x;
+    this.sentSincePress.y += y;
     this.sender.move(x, y);
   }
 }

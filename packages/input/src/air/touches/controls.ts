@@ -39,7 +39,7 @@ export function createButton(side: 'left' | 'right', { sender, onEvent }: AirOpt
     // Under Hold the left button is down already, and the host hears nothing.
     const heard = sender.isOpen && !(side === 'left' && sender.held.holdActive);
     sender[action](button);
-    guard.clicked();
+    guard.pressed();
     if (heard) onEvent({ type: 'clicked' });
   };
   return { holdMs: PRESS_MS, tap: () => send('click'), hold: () => send('press'), release: () => sender.release(button) };
