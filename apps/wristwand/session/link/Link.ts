@@ -39,7 +39,7 @@ export class Link {
     this.line = new Line(hid, clock, {
       onUp: () => this.connected(),
       onDown: () => this.callEnded(),
-      onCaller: (address) => this.isChosen(address) && this.dial(),
+      onCaller: (address) => this.calledBy(address),
     });
     hid.on('refused', ({ address }) => this.isChosen(address) && this.fail('refused'));
     hid.on('radioChanged', ({ on }) => this.radioChanged(on));
@@ -120,6 +120,11 @@ export class Link {
       this.callEnded();
     });
     this.line.call(hostAddress);
+  }
+
+  private calledBy(address: string): void {
+    if (this.isChosen(address)) this.dial();
+    else if (this.rejected.has(address)) this.line.dismissCaller();
   }
 
   private connected(): void {
