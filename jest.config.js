@@ -17,6 +17,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo/android',
+      transform,
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/apps/wristwand/__tests__/{platform,screens}/**/*.test.{ts,tsx}'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
