@@ -4,10 +4,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SubPage } from '@/components/ui/SubPage';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
-import { changeSettings, type Toggle } from '@/stores/saved';
+import { changeSettings, TOGGLES } from '@/stores/saved';
 import { t } from '@/translations';
-
-const TOGGLES: readonly Toggle[] = ['stabilize', 'diagonalKeys', 'reducedRate', 'stayConnectedMinimized'];
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { saved } = useSession().stores;

@@ -22,7 +22,7 @@ export type Session = { platform: Platform; stores: Stores; gate: Gate; link: Li
  * activity, and unmount React with it, while the link is still up.
  */
 export function createSession(platform: Platform): Session {
-  const { clock, hardware, hid } = platform;
+  const { clock, files, hardware, hid } = platform;
   const stores = createStores(hardware.formFactor);
   const wakefulness = new Wakefulness(platform, stores);
   const sender = new HidSender({
@@ -44,5 +44,5 @@ export function createSession(platform: Platform): Session {
   runService(platform, stores, link);
   void runSensors(platform, stores, controls.air);
 
-  return { platform, stores, link, hosts, controls, gate: new Gate(platform, stores, hosts, keepSaved(platform, stores)) };
+  return { platform, stores, link, hosts, controls, gate: new Gate(platform, stores, hosts, keepSaved(files, stores)) };
 }

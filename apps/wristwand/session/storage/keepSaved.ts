@@ -1,4 +1,4 @@
-import type { Platform } from '@/platform/Platform';
+import type { Files } from '@/platform/files/Files';
 import { formatSaved, parseSaved } from '@/session/storage/savedFormat';
 import type { Stores } from '@/stores';
 
@@ -6,8 +6,13 @@ export const SAVED_FILE = 'wristwand.json';
 const TEMPORARY_FILE = `${SAVED_FILE}.tmp`;
 
 /** Fills the saved store from its file, and from then on writes each change back. */
-export async function keepSaved({ files, hardware }: Platform, { saved, notice }: Stores): Promise<void> {
-  saved.setState(parseSaved(await files.read(SAVED_FILE).catch(() => null), hardware.formFactor));
+export async function keepSaved(files: Files, { saved, notice }: Stores): Promise<void> {
+  try {
+    const text = await files.read(SAVED_FILE);
+    if (text !== null) saved.setState(parseSaved(text, saved.getState().settings));
+  } catch {
+    // An unreadable file leaves the defaults.
+  }
 
   let saving = false;
   async function save(): Promise<void> {

@@ -1,29 +1,47 @@
-import * as v from 'valibot';
+import { WEAR_MODES } from '@wristwand/input';
+import { array, boolean, coerce, enums, nullable, object, pattern, refine, string, unknown, type Struct } from 'superstruct';
 
-import type { FormFactor } from '@/platform/hardware/Hardware';
-import { hostSchema, settingsFrom, type Host, type SavedState } from '@/stores/saved';
+import { MODES } from '@/stores/control';
+import type { Host, SavedState, Settings } from '@/stores/saved';
+import { nameProblem } from '@/utils/hostNames';
 
 /** A change to the stored shapes raises this, and brings a migration from every earlier version. */
 const FORMAT_VERSION = 1;
 
-const fileSchema = v.fallback(
-  v.pipe(
-    v.string(),
-    v.parseJson(),
-    v.object({ settings: v.fallback(v.looseObject({}), {}), hosts: v.fallback(v.array(v.unknown()), []) }),
-  ),
-  { settings: {}, hosts: [] },
-);
+/** Gives `fallback` for a value that is missing or invalid, and drops unknown fields from one that is valid. */
+function orElse<Value, Schema>(struct: Struct<Value, Schema>, fallback: NoInfer<Value>): Struct<Value, Schema> {
+  return coerce(struct, unknown(), (value) => struct.validate(value, { coerce: true, mask: true })[1] ?? fallback);
+}
 
-/** Keeps all that is valid: a bad record or setting costs only itself. */
-export function parseSaved(text: string | null, formFactor: FormFactor): SavedState {
-  const file = v.parse(fileSchema, text);
-  const hosts = new Map<string, Host>();
-  for (const record of file.hosts) {
-    const host = v.safeParse(hostSchema, record);
-    if (host.success) hosts.set(host.output.address, host.output);
-  }
-  return { settings: settingsFrom(file.settings, formFactor), hosts: [...hosts.values()] };
+const name = refine(string(), 'name', (text) => nameProblem(text) === null);
+const time = refine(string(), 'time', (text) => !Number.isNaN(Date.parse(text)));
+
+const hostRecord = object({
+  address: pattern(string(), /^[\da-f]{2}(:[\da-f]{2}){5}$/i),
+  displayName: name,
+  customName: orElse(nullable(name), null),
+  lastConnectedAt: orElse(nullable(time), null),
+  lastMode: orElse(enums(MODES), 'air'),
+});
+
+/** Keeps all that is valid: a bad record or setting costs only itself. Throws if the text is no JSON object. */
+export function parseSaved(text: string, defaults: Settings): SavedState {
+  const settingsRecord = object({
+    wearMode: orElse(enums(WEAR_MODES), defaults.wearMode),
+    stabilize: orElse(boolean(), defaults.stabilize),
+    diagonalKeys: orElse(boolean(), defaults.diagonalKeys),
+    reducedRate: orElse(boolean(), defaults.reducedRate),
+    stayConnectedMinimized: orElse(boolean(), defaults.stayConnectedMinimized),
+  });
+  const file = object({
+    settings: orElse(settingsRecord, defaults),
+    hosts: orElse(array(orElse(nullable(hostRecord), null)), []),
+  });
+
+  const { settings, hosts } = file.mask(JSON.parse(text));
+  const byAddress = new Map<string, Host>();
+  for (const host of hosts) if (host) byAddress.set(host.address, host);
+  return { settings, hosts: [...byAddress.values()] };
 }
 
 export function formatSaved({ settings, hosts }: SavedState): string {
