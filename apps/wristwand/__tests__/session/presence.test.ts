@@ -46,9 +46,9 @@ test('with the screen off, motion stops at once and the link closes after 60 s',
   } = await startConnectedSession();
   lifecycle.become('screenOff');
   clock.advance(59_999);
-  expect([motion.rate, hid.connectedTo !== null]).toEqual([null, true]);
+  expect([motion.rate, hid.connectedTo !== null, lifecycle.processorKeptAwake]).toEqual([null, true, true]);
   clock.advance(1);
-  expect(hid.connectedTo).toBe(null);
+  expect([hid.connectedTo, lifecycle.processorKeptAwake]).toEqual([null, false]);
 });
 
 test('a screen that comes back in time keeps the link', async () => {

@@ -4,7 +4,7 @@ import type { Platform } from '@/platform/Platform';
 import { isPointing } from '@/session/controls/runSensors';
 import { onAnyChange } from '@/session/onAnyChange';
 import type { Stores } from '@/stores';
-import { isPairing } from '@/stores/connection';
+import { isLinkInUse, isPairing } from '@/stores/connection';
 
 const IDLE_MS = 10 * 60_000;
 
@@ -34,8 +34,12 @@ export class Wakefulness {
 
   private needed(): Wakefulness['keeping'] {
     const presence = this.platform.lifecycle.presence();
-    if (presence !== 'shown') return isPointing(this.stores, presence) ? 'processor' : null;
-    return this.stores.control.getState().active || isPairing(this.stores.connection.getState()) ? 'screen' : null;
+    const { connection, control, saved } = this.stores;
+    const link = connection.getState();
+    if (presence === 'shown') return control.getState().active || isPairing(link) ? 'screen' : null;
+    // The clock stands still while the processor sleeps, and only a link that is up to stay awaits no deadline.
+    const settled = link.status === 'connected' && saved.getState().settings.stayConnectedMinimized;
+    return isPointing(this.stores, presence) || (isLinkInUse(link) && !settled) ? 'processor' : null;
   }
 
   private readonly update = (): void => {
