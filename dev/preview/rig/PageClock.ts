@@ -33,8 +33,8 @@ export class PageClock implements Clock {
     for (let task = this.earliest(); task && task.at <= end; task = this.earliest()) {
       this.heldAt = Math.max(this.now(), task.at);
       this.fire(task);
-      // Lets the promises that the task settled run before time moves on.
-      await scheduler.yield();
+      // Promises and React's effects may set the next timer, so they run before time moves on.
+      await scheduler.postTask(() => {}, { priority: 'background' });
     }
     this.heldAt = end;
   }
