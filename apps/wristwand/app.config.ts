@@ -84,6 +84,7 @@ export default function configure(): ExpoConfig {
       ...device.plugins,
       './plugins/withDarkTheme',
       './plugins/withReleaseSigning',
+      './plugins/withoutDebugLogs',
       ['expo-build-properties', { android: { minSdkVersion: 28, buildArchs: ['armeabi-v7a', 'arm64-v8a'] } }],
       ['expo-dev-client', { ...WITHOUT_DEV_OVERLAYS, addGeneratedScheme: build.usesDevServer }],
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: BLACK }],
