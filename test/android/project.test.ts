@@ -21,6 +21,7 @@ const RELEASE_PERMISSIONS = [
   'HIGH_SAMPLING_RATE_SENSORS',
   'POST_NOTIFICATIONS',
   'RECORD_AUDIO',
+  'TURN_SCREEN_ON',
   'WAKE_LOCK',
 ];
 
@@ -117,6 +118,21 @@ describe.each(['watch', 'phone'] as const)('a release for a %s', (device) => {
     const { root, read } = releases[device];
     const [, script = ''] = /apply from: rootProject\.file\('(.+)'\)\s*$/.exec(read('app/build.gradle')) ?? [];
     expect(readText(root, script)).toContain('android.buildTypes.release.signingConfig = releaseKey');
+  });
+
+  test("runs R8's optimiser with our rules, which take dictated text out of the log", () => {
+    const { root, read } = releases[device];
+    const gradle = read('app/build.gradle');
+    expect(read('gradle.properties').split(/\r?\n/)).toEqual(
+      expect.arrayContaining(['android.enableMinifyInReleaseBuilds=true', 'android.enableR8.fullMode=false']),
+    );
+    expect(gradle).toMatch(/def (\w+) = \(findProperty\('android\.enableMinifyInReleaseBuilds'\).+minifyEnabled \1\b/s);
+    const [, defaults, ours = '', templates = ''] =
+      /proguardFiles getDefaultProguardFile\("(.+?)"\), rootProject\.file\("(.+?)"\), "(.+?)"/.exec(gradle) ?? [];
+    expect(defaults).toBe('proguard-android-optimize.txt');
+    const rules = readText(root, ours) + readText(root, 'app', templates);
+    expect(rules).toContain('-assumenosideeffects class android.util.Log');
+    expect(rules).not.toContain('-dontoptimize');
   });
 });
 
