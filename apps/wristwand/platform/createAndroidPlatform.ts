@@ -30,9 +30,16 @@ export function createAndroidPlatform(): Platform {
     clock,
     files: createFiles(),
     hardware: createHardware(watchModule),
-    hid: hidDeviceModule
-      ? createHidDevice({ native: hidDeviceModule, clock, systemScreens, hasPermission: permissions.hasBluetooth })
-      : unsupportedHidDevice,
+    hid:
+      hidDeviceModule && watchModule
+        ? createHidDevice({
+            native: hidDeviceModule,
+            watch: watchModule,
+            clock,
+            systemScreens,
+            hasPermission: permissions.hasBluetooth,
+          })
+        : unsupportedHidDevice,
     lifecycle: createLifecycle(watchModule, clock, systemScreens),
     motion: createMotionSource(watchModule, clock),
     permissions,

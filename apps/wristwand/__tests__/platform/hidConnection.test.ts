@@ -1,4 +1,4 @@
-import { EXPLANATION_MS } from '@/platform/hid/connection';
+import { DRAIN_MS, EXPLANATION_MS, NEW_BOND_MS } from '@/platform/hid/connection';
 
 import { LAPTOP, setUpHid, TV } from './fakes/hidDeviceModule';
 
@@ -16,6 +16,7 @@ function callLaptop() {
   return {
     hid,
     native,
+    clock,
     heard,
     up: (address = LAPTOP) => native.send('connectionStateChanged', { address, connected: true }),
     down: (address = LAPTOP) => native.send('connectionStateChanged', { address, connected: false }),
@@ -64,6 +65,43 @@ test('losing the registration ends the connection, though Android may not say so
   native.send('registrationChanged', { registered: false });
   wait();
   expect(heard).toEqual(['laptop connected', 'laptop disconnected']);
+});
+
+test('losing the registration also ends a connection that was closing', () => {
+  const { hid, native, heard, up } = callLaptop();
+  native.send('registrationChanged', { registered: true });
+  up();
+  hid.disconnect();
+  native.send('radioChanged', { on: false });
+  expect(heard).toEqual(['laptop connected', 'laptop disconnected']);
+});
+
+describe('a hang-up straight after a report', () => {
+  function hangUpAfterReport() {
+    const setup = callLaptop();
+    setup.up();
+    setup.hid.sendReport(1, REPORT);
+    setup.hid.disconnect();
+    return setup;
+  }
+
+  test('gives it time to arrive, and neither sends nor calls meanwhile', () => {
+    const { hid, native, clock } = hangUpAfterReport();
+    clock.advance(DRAIN_MS - 1);
+    expect([hid.sendReport(1, REPORT), hid.connect(TV)]).toEqual([false, false]);
+    expect(native.disconnect).not.toHaveBeenCalled();
+    clock.advance(1);
+    expect(native.disconnect.mock.calls).toEqual([[LAPTOP]]);
+    expect(hid.connect(TV)).toBe(true);
+  });
+
+  test("doesn't fall on the host's next connection", () => {
+    const { native, clock, up, down } = hangUpAfterReport();
+    down();
+    up();
+    clock.advance(DRAIN_MS);
+    expect(native.disconnect).not.toHaveBeenCalled();
+  });
 });
 
 test("the host's LEDs are passed on", () => {
@@ -116,6 +154,28 @@ describe('it is no refusal', () => {
     down();
     wait();
     expect(heard).toEqual(['laptop connected', 'laptop disconnected']);
+  });
+
+  test("when our call fails because it crossed the host's", () => {
+    const { native, heard, up, down, wait } = callLaptop();
+    native.send('hostAnswered', { address: LAPTOP });
+    down();
+    up();
+    wait();
+    expect(heard).toEqual(['laptop connected']);
+  });
+
+  test('when the host has only just paired, though later it is', () => {
+    const { hid, native, clock, heard, down, wait } = callLaptop();
+    native.send('bondStateChanged', { address: LAPTOP, state: 'bonded' });
+    for (const pauseMs of [0, NEW_BOND_MS]) {
+      clock.advance(pauseMs);
+      hid.connect(LAPTOP);
+      native.send('hostAnswered', { address: LAPTOP });
+      down();
+      wait();
+    }
+    expect(heard).toEqual(['laptop disconnected', 'laptop refused', 'laptop disconnected']);
   });
 
   test('when we gave up the call ourselves', () => {

@@ -27,6 +27,19 @@ describe("the system's prompts", () => {
     expect(systemScreens.expected).toBe(false);
   });
 
+  test("a double tap opens one prompt, and both calls get the user's answer", async () => {
+    const { hid } = setUpHid();
+    expect(await Promise.all([hid.startAdvertising(120), hid.startAdvertising(120)])).toEqual([false, false]);
+    expect(launch).toHaveBeenCalledTimes(1);
+  });
+
+  test('none is expected for a pairing that the radio cut short', () => {
+    const { native, systemScreens } = setUpHid();
+    native.send('bondStateChanged', { address: LAPTOP, state: 'bonding' });
+    native.send('radioChanged', { on: false });
+    expect(systemScreens.expected).toBe(false);
+  });
+
   test.each(['startAdvertising', 'requestRadioOn'] as const)('%s falls back on the settings', async (call) => {
     launch.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
     void setUpHid().hid[call](120);

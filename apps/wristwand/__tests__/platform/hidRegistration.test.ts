@@ -1,6 +1,6 @@
 import { REPORT_DESCRIPTOR } from '@wristwand/hid';
 
-import { PROFILE_TIMEOUT_MS, REGISTER_TIMEOUT_MS, UNREGISTER_MS } from '@/platform/hid/registration';
+import { PROFILE_TIMEOUT_MS, REGISTER_AGAIN_MS, REGISTER_TIMEOUT_MS, UNREGISTER_MS } from '@/platform/hid/registration';
 
 import { setUpHid } from './fakes/hidDeviceModule';
 import { settle } from './fakes/nativeEvents';
@@ -71,6 +71,45 @@ describe('register', () => {
     setup.clock.advance(REGISTER_TIMEOUT_MS);
     expect(await registered).toBe(false);
     expect(await setup.hid.isSupported()).toBe(true);
+  });
+
+  test('repeats an order that Android would not take', async () => {
+    const setup = setUpHid();
+    const { native, clock } = setup;
+    native.registerApp.mockReturnValueOnce(false);
+    const { registered } = await startRegistering(setup);
+    clock.advance(3 * REGISTER_AGAIN_MS);
+    expect(native.registerApp).toHaveBeenCalledTimes(2);
+    native.send('registrationChanged', { registered: true });
+    expect(await registered).toBe(true);
+  });
+
+  test('stops repeating it when the time is up', async () => {
+    const setup = setUpHid();
+    setup.native.registerApp.mockReturnValue(false);
+    const { registered } = await startRegistering(setup);
+    setup.clock.advance(REGISTER_TIMEOUT_MS);
+    expect(await registered).toBe(false);
+    expect(setup.clock.pendingTimers).toBe(0);
+  });
+
+  test.each([
+    ['during it', REGISTER_TIMEOUT_MS - 1],
+    ['long after it', 60_000],
+  ])('a claim that fails while the app is hidden is made again on a return %s', async (_, hiddenMs) => {
+    const setup = setUpHid();
+    const { native, watch, clock } = setup;
+    watch.setVisible(false);
+    const { registered } = await startRegistering(setup);
+    clock.advance(hiddenMs);
+    await settle();
+    expect(native.registerApp).toHaveBeenCalledTimes(1);
+    watch.setVisible(true);
+    clock.advance(1);
+    await settle();
+    expect(native.registerApp).toHaveBeenCalledTimes(2);
+    native.send('registrationChanged', { registered: true });
+    expect(await registered).toBe(true);
   });
 
   test("lets a stale registration end first, and doesn't report that as a loss", async () => {

@@ -1,4 +1,5 @@
-import { createLifecycle } from '@/platform/lifecycle/createLifecycle';
+import { DRAIN_MS } from '@/platform/hid/connection';
+import { createLifecycle, LINGER_MS } from '@/platform/lifecycle/createLifecycle';
 import { SystemScreens } from '@/platform/lifecycle/SystemScreens';
 import { LEAVING_MS, SYSTEM_SCREEN_MS, WAKING_MS } from '@/platform/lifecycle/trackPresence';
 
@@ -97,13 +98,42 @@ describe('presence', () => {
 });
 
 test('the service is asked for again on each return, until it is stopped', () => {
-  const { watch, lifecycle } = setUp();
+  const { watch, clock, lifecycle } = setUp();
   lifecycle.startService(NOTICE);
   watch.send('activityResumed', {});
   lifecycle.stopService();
   watch.send('activityResumed', {});
   expect(watch.startService.mock.calls).toEqual([[NOTICE], [NOTICE]]);
+  clock.advance(LINGER_MS);
   expect(watch.stopService).toHaveBeenCalledTimes(1);
+});
+
+describe('the service and the processor', () => {
+  function letGoOfBoth() {
+    const setup = setUp();
+    setup.lifecycle.startService(NOTICE);
+    setup.lifecycle.keepProcessorAwake(true);
+    setup.lifecycle.keepProcessorAwake(false);
+    setup.lifecycle.stopService();
+    return setup;
+  }
+
+  test('outlast a hang-up that waits for its last reports', () => {
+    const { watch, clock } = letGoOfBoth();
+    clock.advance(DRAIN_MS);
+    expect([watch.stopService.mock.calls, watch.keepProcessorAwake.mock.calls]).toEqual([[], [[true]]]);
+    clock.advance(LINGER_MS - DRAIN_MS);
+    expect([watch.stopService.mock.calls, watch.keepProcessorAwake.mock.calls]).toEqual([[[]], [[true], [false]]]);
+  });
+
+  test('stay if they are wanted again meanwhile', () => {
+    const { watch, clock, lifecycle } = letGoOfBoth();
+    lifecycle.startService(NOTICE);
+    lifecycle.keepProcessorAwake(true);
+    clock.advance(LINGER_MS);
+    expect(watch.stopService).not.toHaveBeenCalled();
+    expect(watch.keepProcessorAwake).not.toHaveBeenCalledWith(false);
+  });
 });
 
 test("the notification's action is passed on", () => {

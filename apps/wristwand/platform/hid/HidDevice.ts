@@ -31,7 +31,10 @@ export type HidEvents = {
 export type HidDevice = EventSource<HidEvents> & {
   /** False once the HID device profile is known to be missing. That is certain only with permission and the radio on. */
   isSupported: () => Promise<boolean>;
-  /** Claims the profile, unless it is ours already. False while it is busy, as when another app holds it. */
+  /**
+   * Claims the profile, unless it is ours already. False while it is busy, as when another app holds it.
+   * While the app is hidden, the answer may wait for its return.
+   */
   register: (descriptor: Uint8Array) => Promise<boolean>;
   isRadioOn: () => boolean;
   /** Opens the system's prompt. `radioChanged` tells the outcome. */

@@ -8,15 +8,25 @@ const PASSKEY_DIGITS = 6;
 
 export function createBonds(context: HidContext): Pick<HidDevice, 'bondedHosts' | 'answerPairing' | 'forget'> {
   const { native, systemScreens, emit } = context;
+  const bonding = new Set<string>();
+  // The system puts up its own prompt for as long as a pairing lasts.
+  const expectPrompt = (): void => systemScreens.setExpected(bonding, bonding.size > 0);
 
   native.addListener('pairingRequested', ({ address, name, key }) => {
     emit('pairingRequest', { address, name, passkey: key?.toString().padStart(PASSKEY_DIGITS, '0') ?? null });
   });
 
   native.addListener('bondStateChanged', ({ address, state }) => {
-    // The system puts up its own prompt for as long as a pairing lasts.
-    systemScreens.setExpected(address, state === 'bonding');
+    if (state === 'bonding') bonding.add(address);
+    else bonding.delete(address);
+    expectPrompt();
     if (state !== 'bonding') emit('bondChanged', { address, bonded: state === 'bonded' });
+  });
+
+  // A pairing that the radio's shutdown cuts short may never report its end.
+  native.addListener('radioChanged', ({ on }) => {
+    if (!on) bonding.clear();
+    expectPrompt();
   });
 
   function bondedHosts(): BondedHost[] {

@@ -6,6 +6,10 @@ import type { HidDevice, HidEvents } from '@/platform/hid/HidDevice';
 
 /** Signs of a refusal travel apart from the disconnection that they explain, which is held back this long for them. */
 export const EXPLANATION_MS = 200;
+/** Android doesn't say when a report has arrived. The last ones lift every key, so a hang-up mustn't overtake them. */
+export const DRAIN_MS = 100;
+/** A host that has just paired turns calls down until it has set up its driver. */
+export const NEW_BOND_MS = 30_000;
 
 type Call = {
   address: string;
@@ -21,6 +25,9 @@ type Connection = Pick<HidDevice, 'connect' | 'disconnect' | 'dismiss' | 'sendRe
  */
 export function createConnection({ native, clock, emit }: HidContext, events: EventSource<HidEvents>): Connection {
   const explanation = new Timer(clock);
+  const draining = new Timer(clock);
+  let lastReportAt = -Infinity;
+  let newBond: { address: string; at: number } | null = null;
   let call: Call | null = null;
   let connectedTo: string | null = null;
   let endingCall: Call | null = null;
@@ -38,12 +45,18 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
     if (!ended) return;
     endingCall = null;
     explanation.clear();
-    if (ended === call && ended.stage === 'answered') refuse(ended.address);
+    const settingUp = newBond?.address === ended.address && clock.now() - newBond.at < NEW_BOND_MS;
+    if (ended === call && ended.stage === 'answered' && !settingUp) refuse(ended.address);
     else if (ended.stage !== 'refused') ended.stage = 'ended';
     emit('connectionChanged', { address: ended.address, status: 'disconnected' });
   }
 
   function onConnected(address: string): void {
+    // When both sides call at once, ours fails and the host's gets through. That is an answer, not an ending.
+    if (endingCall === call && call?.address === address && (call.stage === 'ringing' || call.stage === 'answered')) {
+      endingCall = null;
+      explanation.clear();
+    }
     announceEnding();
     connectedTo = address;
     hungUpOn = null;
@@ -53,7 +66,10 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
 
   function onDisconnected(address: string): void {
     const expected = hungUpOn === address;
-    if (expected) hungUpOn = null;
+    if (expected) {
+      hungUpOn = null;
+      draining.clear();
+    }
     if (connectedTo === address) connectedTo = null;
     announceEnding();
     if (call?.address === address && !expected) {
@@ -73,16 +89,20 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
   native.addListener('cableUnplugged', ({ address }) => refuse(address ?? connectedTo ?? endingCall?.address));
   native.addListener('bondStateChanged', ({ address, state }) => {
     if (state === 'none') refuse(address);
+    if (state === 'bonded') newBond = { address, at: clock.now() };
   });
   native.addListener('ledsChanged', (event) => emit('ledsChanged', event));
 
   // The connection goes with the registration, and so does the callback that would have said so.
   events.on('registrationLost', () => {
-    if (connectedTo !== null) onDisconnected(connectedTo);
+    const address = connectedTo ?? hungUpOn;
+    if (address !== null) onDisconnected(address);
   });
 
   function hangUp(address: string): void {
-    if (!native.disconnect(address)) return;
+    const drainMs = connectedTo === address ? lastReportAt + DRAIN_MS - clock.now() : 0;
+    if (drainMs > 0) draining.set(drainMs, () => native.disconnect(address));
+    else if (!native.disconnect(address)) return;
     hungUpOn = address;
     // A connection that is closing must not pass for a live one if the same host is chosen again at once.
     if (connectedTo === address) connectedTo = null;
@@ -92,7 +112,7 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
     connect: (address) => {
       const live = connectedTo === address;
       call = { address, stage: live ? 'connected' : 'ringing' };
-      if (!live) return native.connect(address);
+      if (!live) return !draining.pending && native.connect(address);
       clock.after(0, () => {
         if (connectedTo === address) onConnected(address);
       });
@@ -103,6 +123,10 @@ export function createConnection({ native, clock, emit }: HidContext, events: Ev
       call = null;
     },
     dismiss: hangUp,
-    sendReport: (id, bytes) => call !== null && call.address === connectedTo && native.sendReport(call.address, id, bytes),
+    sendReport: (id, bytes) => {
+      if (call === null || call.address !== connectedTo) return false;
+      lastReportAt = clock.now();
+      return native.sendReport(call.address, id, bytes);
+    },
   };
 }

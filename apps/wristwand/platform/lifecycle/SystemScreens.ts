@@ -9,6 +9,7 @@ import { createEmitter } from '@/platform/events';
 export class SystemScreens {
   private readonly events = createEmitter<{ changed: undefined }>();
   private readonly causes = new Set<unknown>();
+  private readonly awaited = new Map<string, Promise<IntentLauncherResult | null>>();
 
   readonly on = this.events.on;
 
@@ -34,6 +35,13 @@ export class SystemScreens {
 
   /** Settles when the user comes back. Null if this device has no such screen, or won't let us open it. */
   open(action: string, extra?: Record<string, string | number>): Promise<IntentLauncherResult | null> {
-    return this.during(startActivityAsync(action, { extra })).catch(() => null);
+    // A double tap shares the first answer. The launcher would reject the second, as if there were no such screen.
+    const answer =
+      this.awaited.get(action) ??
+      this.during(startActivityAsync(action, { extra }))
+        .catch(() => null)
+        .finally(() => this.awaited.delete(action));
+    this.awaited.set(action, answer);
+    return answer;
   }
 }

@@ -1,4 +1,4 @@
-import type { Clock } from '@wristwand/hid';
+import { Timer, type Clock } from '@wristwand/hid';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { WatchModule } from '@/modules/watch';
@@ -8,6 +8,8 @@ import type { SystemScreens } from '@/platform/lifecycle/SystemScreens';
 import { trackPresence } from '@/platform/lifecycle/trackPresence';
 
 const KEEP_AWAKE_TAG = 'wristwand';
+/** A link that is closing needs the service and the processor until its last reports and its hang-up are out. */
+export const LINGER_MS = 500;
 
 function flagWindow(awake: boolean): void {
   // Both reject while there is no activity. The next one is flagged when it resumes.
@@ -19,6 +21,13 @@ export function createLifecycle(watch: WatchModule | null, clock: Clock, systemS
   let presence: Presence = 'shown';
   let notice: OngoingNotice | null = null;
   let screenKeptAwake = false;
+  let processorKeptAwake = false;
+  const lingering = new Timer(clock);
+
+  function releaseUnused(): void {
+    if (!notice) watch?.stopService();
+    if (!processorKeptAwake) watch?.keepProcessorAwake(false);
+  }
 
   if (watch) {
     trackPresence({ watch, clock, systemScreens }, (next) => {
@@ -46,13 +55,17 @@ export function createLifecycle(watch: WatchModule | null, clock: Clock, systemS
     },
     stopService: () => {
       notice = null;
-      watch?.stopService();
+      lingering.set(LINGER_MS, releaseUnused);
     },
     keepScreenAwake: (awake) => {
       if (awake !== screenKeptAwake) flagWindow(awake);
       screenKeptAwake = awake;
     },
-    keepProcessorAwake: (awake) => watch?.keepProcessorAwake(awake),
+    keepProcessorAwake: (awake) => {
+      if (awake) watch?.keepProcessorAwake(true);
+      else if (processorKeptAwake) lingering.set(LINGER_MS, releaseUnused);
+      processorKeptAwake = awake;
+    },
     wakeScreen: () => watch?.wakeScreen(),
     minimise: () => watch?.minimise(),
   };

@@ -4,6 +4,7 @@ import { SystemScreens } from '@/platform/lifecycle/SystemScreens';
 
 import { ManualClock } from '../../../../../test/standIns/ManualClock';
 import { createNativeEvents } from './nativeEvents';
+import { createWatchModule } from './watchModule';
 
 export const LAPTOP = '00:00:5E:00:53:01';
 export const TV = '00:00:5E:00:53:02';
@@ -29,6 +30,7 @@ export function setUpHid() {
 
   const sources = {
     native: { ...functions, ...createNativeEvents<HidDeviceModuleEvents>() },
+    watch: createWatchModule(),
     clock: new ManualClock(),
     systemScreens: new SystemScreens(),
     hasPermission: jest.fn(async () => true),

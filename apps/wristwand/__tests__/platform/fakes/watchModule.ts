@@ -5,11 +5,12 @@ import { createNativeEvents } from './nativeEvents';
 export function createWatchModule(body: Partial<Body> = {}) {
   const events = createNativeEvents<WatchModuleEvents>();
   let screen: Screen = { interactive: true, lit: true, locked: false, rotation: 0 };
+  let visible = true;
 
   const functions = {
     body: () => ({ watch: true, round: true, notchedRotary: false, ...body }),
     screen: () => screen,
-    isVisible: () => true,
+    isVisible: () => visible,
     setAlarm: jest.fn(),
     startService: jest.fn(),
     stopService: jest.fn(),
@@ -21,7 +22,10 @@ export function createWatchModule(body: Partial<Body> = {}) {
   return {
     ...functions,
     ...events,
-    setVisible: (visible: boolean) => events.send('visibilityChanged', { visible }),
+    setVisible(next: boolean) {
+      visible = next;
+      events.send('visibilityChanged', { visible });
+    },
     changeScreen(change: Partial<Screen>) {
       screen = { ...screen, ...change };
       events.send('screenChanged', {});
