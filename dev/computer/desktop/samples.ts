@@ -10,7 +10,7 @@ export const SLIDES = [
 ] as const;
 
 export const PAGE = [
-  { title: 'Scroll this page', text: 'Turn the crown, or swipe the touchpad with two fingers.' },
+  { title: 'Scroll this page', text: 'Turn the crown, or swipe with two fingers.' },
   { title: 'Open a menu', text: 'Tap Right, or tap the touchpad with two fingers.' },
   { title: 'Drag the folder', text: 'Point at it, hold Left and swing the arm.' },
   { title: 'Open the folder', text: 'Double-click it. Escape or Back closes it.' },

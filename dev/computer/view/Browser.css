@@ -37,6 +37,7 @@
   flex: 1;
   overflow: hidden;
   border-top: 1px solid var(--paper-shade);
+  mask: linear-gradient(to top, transparent, #000 14px);
 
   > * {
     position: absolute;
@@ -47,7 +48,7 @@
     display: grid;
     gap: 14px;
     min-height: 200%;
-    padding: 12px 20px 12px 14px;
+    padding: 12px 20px 16px 14px;
   }
 
   dt {

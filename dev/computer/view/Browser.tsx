@@ -23,14 +23,7 @@ export function Browser({ desktop }: BrowserProps): ReactElement {
     >
       <div className="search">
         <Search size={14} />
-        <textarea
-          aria-label="Search"
-          placeholder="Text from the watch lands here"
-          value={text}
-          rows={1}
-          readOnly
-          tabIndex={-1}
-        />
+        <textarea aria-label="Search" placeholder="Sent text lands here" value={text} rows={1} readOnly tabIndex={-1} />
       </div>
       <div className="viewport">
         <dl id="web-page" style={travel}>

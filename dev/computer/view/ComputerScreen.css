@@ -145,6 +145,11 @@
     gap: 6px;
   }
 
+  output:empty::before {
+    content: '–';
+    opacity: 0.5;
+  }
+
   button {
     height: 24px;
     padding: 0 8px;
@@ -169,6 +174,15 @@
 }
 
 @media (max-width: 600px) {
+  .status-bar {
+    grid-template: 28px 28px / minmax(0, 1fr) auto;
+    height: auto;
+
+    > :first-child {
+      grid-column: span 2;
+    }
+  }
+
   .desktop {
     grid-template:
       'slides slides' 170px

@@ -20,3 +20,8 @@ body,
 .large-text [dir='auto']:not([dir='auto'] *) {
   zoom: 1.3;
 }
+
+/* Keys that swing the arm aren't keyboard navigation, so they bring no focus ring. */
+.steering :focus-visible {
+  outline: none;
+}

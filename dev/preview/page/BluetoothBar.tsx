@@ -36,11 +36,6 @@ function Nearby({ device, bluetoothOn }: NearbyProps): ReactElement {
           Pair
         </button>
       )}
-      {status.request && (
-        <button type="button" className="pill" onClick={() => hid.answerSystemPrompt(false)}>
-          Cancel
-        </button>
-      )}
     </>
   );
 }

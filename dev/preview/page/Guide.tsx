@@ -24,7 +24,7 @@ function Advice({ rig, device }: AdviceProps): ReactElement {
     setup: useStore(rig.setup),
     device: useStore(device.status),
     link: useStore(connection, ({ status }) => status),
-    mode: useStore(control, ({ mode }) => mode),
+    mode: useStore(control, ({ active, mode }) => (active ? mode : null)),
     armMoved: useStore(rig.arm.aim, (aim) => aim !== rig.arm.aim.getInitialState()),
   });
   return <Line {...advice} />;

@@ -20,8 +20,8 @@
 }
 
 .more {
-  inset: 56px max(12px, 50% - 816px) auto auto;
-  width: min(320px, 100% - 24px);
+  inset: 56px max(24px, 50% - 816px) auto auto;
+  width: min(320px, 100% - 48px);
   max-height: calc(100dvh - 68px);
   padding: 16px;
   border: 1px solid var(--edge);

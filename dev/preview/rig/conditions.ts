@@ -56,4 +56,6 @@ export function applyConditions(conditions: Condition[], platform: StandInPlatfo
   if (has('computerOff')) computer.behaviour = 'unreachable';
   else computer.behaviour = has('computerRefuses') ? 'refuses' : 'accepts';
   if (computer.behaviour !== 'accepts') hid.dropLink();
+  // A pairing fails when the host goes away.
+  if (has('computerOff')) hid.answerSystemPrompt(false);
 }

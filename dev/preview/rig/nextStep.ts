@@ -10,7 +10,8 @@ export const FIRST_STEPS = 4;
 /** `step` counts through the first steps, from a fresh install to a moving pointer. */
 export type NextStep = { text: string; step?: number };
 
-export type Situation = { setup: Setup; device: DeviceStatus; link: ConnectionStatus; mode: Mode; armMoved: boolean };
+/** `mode` is null outside the control screens. */
+type Situation = { setup: Setup; device: DeviceStatus; link: ConnectionStatus; mode: Mode | null; armMoved: boolean };
 
 const BLOCKING: Condition[] = ['unsupported', 'permissionsDenied', 'bluetoothOff', 'profileBusy'];
 
@@ -31,6 +32,7 @@ export function nextStep({ setup, device, link, mode, armMoved }: Situation): Ne
   if (blocker) return { text: `“${CONDITIONS[blocker]}” is set under More. Clear it to go on.` };
   if (has('computerOff')) return { text: 'The computer’s Bluetooth is off. Switch it on in its menu bar.' };
   if (has('computerRefuses')) return { text: `The computer refuses the ${noun}. Switch Refuse off in its menu bar.` };
+  if (device.listening) return { text: 'The preview has no microphone. Write the words, and click Say it.' };
 
   switch (link) {
     case 'advertising':
@@ -41,6 +43,7 @@ export function nextStep({ setup, device, link, mode, armMoved }: Situation): Ne
     case 'reconnecting':
       return { text: `The ${noun} is calling the computer.` };
     case 'connected':
+      if (mode === null) return { text: 'Tap the computer’s name under Devices to go back to the controls.' };
       return device.sensing && !armMoved
         ? { step: 4, text: 'Drag the arm below the computer, and the pointer follows.' }
         : { text: MODE_TIPS[mode] };

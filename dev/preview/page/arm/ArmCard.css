@@ -57,11 +57,22 @@
     stroke-width: 1.5;
     stroke-linecap: round;
     stroke-linejoin: round;
+    opacity: 0.5;
     transform-origin: 50% 90%;
+    transition: opacity 0.2s;
+  }
+
+  &:has([data-sensing='true']) {
+    svg {
+      opacity: 1;
+    }
+
+    .beam {
+      stroke: var(--accent);
+    }
   }
 
   .beam {
-    stroke: var(--accent);
     stroke-width: 2;
     stroke-dasharray: 0 6;
   }

@@ -23,7 +23,7 @@ export function ArmCard({ arm, device }: ArmCardProps): ReactElement {
   const { setState } = arm.dials;
   return (
     <section className="card arm" aria-label="Arm">
-      <ArmPad arm={arm} />
+      <ArmPad arm={arm} device={device} />
       <div className="arm-dials">
         <Dial label="Wrist roll" min={-90} max={90} step={5} degrees={dials.roll} onChange={(roll) => setState({ roll })} />
         <Dial

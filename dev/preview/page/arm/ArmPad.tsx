@@ -3,15 +3,22 @@ import { useStore } from 'zustand';
 
 import { usePainter } from '../../../computer/view/usePainter';
 import { DEGREES_PER_DRAGGED_PIXEL, type Aim, type Arm } from '../../rig/Arm';
+import type { Device } from '../../rig/Device';
 
-type ArmPadProps = { arm: Arm };
+type ArmPadProps = { arm: Arm; device: Device | null };
+type InvitationProps = { device: Device };
 
 /** Seen from above and behind: it turns about the elbow, and rises as it lifts. */
 function paintArm(drawing: SVGSVGElement, { right, up }: Aim): void {
   drawing.style.transform = `translate(${right}px, ${-0.7 * up}px) rotate(${0.6 * right}deg)`;
 }
 
-export function ArmPad({ arm }: ArmPadProps): ReactElement {
+function Invitation({ device }: InvitationProps): ReactElement {
+  const sensing = useStore(device.status, (status) => status.sensing);
+  return <p data-sensing={sensing}>{sensing ? 'Drag to swing it' : 'The sensors are off'}</p>;
+}
+
+export function ArmPad({ arm, device }: ArmPadProps): ReactElement {
   const drawing = usePainter(arm.aim, paintArm);
   const roll = useStore(arm.dials, (dials) => (dials.roll * Math.PI) / 180);
   const last = useRef({ x: 0, y: 0 });
@@ -47,7 +54,7 @@ export function ArmPad({ arm }: ArmPadProps): ReactElement {
         <ellipse className="face" cx={1 + 20 * Math.sin(roll)} cy={114.5} rx={2.5 + 10 * Math.cos(roll)} ry={12.5} />
       </svg>
       <h2>Your arm</h2>
-      <p>Drag to swing it</p>
+      {device && <Invitation device={device} />}
       <p className="keys">
         or
         {['W', 'A', 'S', 'D'].map((key) => (

@@ -41,7 +41,7 @@
 
   button {
     display: grid;
-    flex: 0 1 76px;
+    flex: 0 1 80px;
     justify-items: center;
     gap: 6px;
     border-radius: 12px;
@@ -137,6 +137,13 @@
     border: 1px solid var(--edge);
     border-radius: 16px;
     background: var(--surface);
+  }
+}
+
+@media (max-width: 1160px) {
+  .actions button {
+    padding: 0 3px;
+    font-size: 11px;
   }
 }
 

@@ -70,10 +70,18 @@
 
 .strap {
   position: absolute;
-  inset: -86px 23%;
-  background: linear-gradient(90deg, #161d30, #27335a 7%, #212b4b 12%, #253055 50%, #212b4b 88%, #27335a 93%, #161d30);
-  mask: linear-gradient(transparent, #000 19%, #000 81%, transparent);
+  inset: -86px 24%;
+  background: linear-gradient(90deg, #232e52, #2c3a68 30%, #202a4b);
+  box-shadow: inset 0 0 0 1px #ffffff14;
+  mask: linear-gradient(transparent, #000 16%, #000 84%, transparent);
   pointer-events: none;
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0 8px;
+    border-inline: 1px dashed #6f86c480;
+  }
 }
 
 .crown {

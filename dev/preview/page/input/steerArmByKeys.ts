@@ -13,6 +13,7 @@ const TAKES_ARROWS = `${TAKES_LETTERS}, [type=radio], [type=range]`;
 
 /** Keys go to whichever window has the focus, so both the page and the app's frame need this. */
 export function steerArmByKeys(view: Window, rig: Rig): void {
+  const { classList } = view.document.documentElement;
   const down = new Set<string>();
   const held = (codes: string[]): number => Number(codes.some((code) => down.has(code)));
   const steer = (): void =>
@@ -20,10 +21,12 @@ export function steerArmByKeys(view: Window, rig: Rig): void {
 
   view.addEventListener('keydown', (event) => {
     const { code, altKey, ctrlKey, metaKey } = event;
+    if (code === 'Tab') classList.remove('steering');
     if (altKey || ctrlKey || metaKey || !Object.values(KEYS).flat().includes(code)) return;
     if (view.document.activeElement?.matches(code.startsWith('Arrow') ? TAKES_ARROWS : TAKES_LETTERS)) return;
     if (!rig.device?.status.getState().sensing) return;
     event.preventDefault();
+    classList.add('steering');
     down.add(code);
     steer();
   });
