@@ -97,3 +97,35 @@ test("cancelling during the system's prompt stays cancelled", async () => {
   await started;
   expect(state().status).toBe('idle');
 });
+
+describe('a newly paired host that is unreachable', () => {
+  async function pairUnreachableHost() {
+    const app = await advertising();
+    app.laptop.behaviour = 'unreachable';
+    await app.ask();
+    app.link.answerPairing(true);
+    return app;
+  }
+
+  test('connects if it becomes reachable within 20 s', async () => {
+    const { laptop, pass, state } = await pairUnreachableHost();
+    await pass(15_000);
+    laptop.behaviour = 'accepts';
+    await pass(7000);
+    expect(state().status).toBe('connected');
+  });
+
+  test('fails when the retry window has expired', async () => {
+    const { pass, state } = await pairUnreachableHost();
+    await pass(21_000);
+    expect(state()).toMatchObject({ status: 'failed', error: 'unreachable' });
+  });
+
+  test('times out after 5 s when the user connects explicitly', async () => {
+    const { link, pass, state } = await pairUnreachableHost();
+    await pass(1000);
+    link.connect(LAPTOP);
+    await pass(5000);
+    expect(state()).toMatchObject({ status: 'failed', error: 'unreachable' });
+  });
+});

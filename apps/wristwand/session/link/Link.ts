@@ -15,6 +15,8 @@ const CONNECT_TIMEOUT_MS = 5000;
 const PAIRING_TIMEOUT_MS = 35_000;
 /** A host usually calls its new mouse at once, and a call of ours would collide with that. */
 const NEW_HOST_GRACE_MS = 1500;
+/** A newly paired host can reject connections until it has installed its HID driver, so attempts repeat for this long. */
+const NEW_HOST_RETRY_WINDOW_MS = 20_000;
 
 /**
  * The link's state machine. It has one timer, which every change of state replaces. So each state that
@@ -27,6 +29,8 @@ export class Link {
   private readonly hid: HidDevice;
   private readonly line: Line;
   private readonly timer: Timer;
+  /** A failed attempt in the `connecting` state is retried until this clock time. */
+  private connectRetryDeadline = 0;
 
   constructor(
     private readonly platform: Platform,
@@ -49,6 +53,7 @@ export class Link {
 
   connect(address: string): void {
     this.hangUp();
+    this.connectRetryDeadline = 0;
     this.enter({ status: 'connecting', hostAddress: address });
     this.dial();
   }
@@ -138,9 +143,14 @@ export class Link {
   private callEnded(): void {
     const { status, hostAddress, attempt } = this.state;
     this.sender.close();
-    if (status === 'connecting') this.fail('unreachable');
+    if (status === 'connecting') this.handleConnectFailure();
     else if (attempt === RECONNECT_ATTEMPTS) this.fail('lost');
     else this.enter({ status: 'reconnecting', hostAddress, attempt }, RECONNECT_GAP_MS, () => this.dial());
+  }
+
+  private handleConnectFailure(): void {
+    if (this.platform.clock.now() >= this.connectRetryDeadline) return this.fail('unreachable');
+    this.enter({ status: 'connecting', hostAddress: this.state.hostAddress }, RECONNECT_GAP_MS, () => this.dial());
   }
 
   private radioChanged(on: boolean): void {
@@ -169,6 +179,7 @@ export class Link {
       void this.hid.forget(address);
     } else if (isPairing(this.state)) {
       this.events.emit('paired', { address });
+      this.connectRetryDeadline = this.platform.clock.now() + NEW_HOST_RETRY_WINDOW_MS;
       const graceMs = this.line.hasCaller(address) ? 0 : NEW_HOST_GRACE_MS;
       this.enter({ status: 'connecting', hostAddress: address }, graceMs, () => this.dial());
     }
