@@ -36,9 +36,12 @@ export function ListRow({ label, tone, icon, detail, detailTone = 'muted', check
           {label}
         </Label>
         {detail ? (
-          <Label align="left" kind="caption" tone={detailTone} aria-live="polite">
-            {detail}
-          </Label>
+          // On Android, `aria-live` has an effect only on a View.
+          <View aria-live="polite" collapsable={false}>
+            <Label align="left" kind="caption" tone={detailTone}>
+              {detail}
+            </Label>
+          </View>
         ) : null}
       </View>
       {isSwitch ? (
