@@ -2,7 +2,7 @@
   display: grid;
   grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
   max-width: 1680px;
-  height: clamp(640px, 100dvh, 1080px);
+  height: clamp(670px, 100dvh, 1080px);
   margin: auto;
   padding: 0 24px 20px;
 

@@ -50,7 +50,7 @@
   svg {
     position: absolute;
     bottom: -80px;
-    left: calc(58% - 40px);
+    left: max(58% - 40px, 112px);
     width: 80px;
     overflow: visible;
     fill: none;

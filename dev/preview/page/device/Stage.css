@@ -116,7 +116,7 @@
   box-shadow: 0 12px 36px #000a;
 
   .phone & {
-    inset: 0 0 auto;
+    inset: 36px 72px auto 0;
   }
 
   h2 {
