@@ -50,6 +50,10 @@ export class HidSender {
     return this.keyboard.isTapping;
   }
 
+  get rate(): Rate {
+    return this.mouse.limit.rate;
+  }
+
   get held(): HeldInput {
     return { holdActive: this.holdActive, buttonsDown: this.buttonsDown, pressedKeys: this.keyboard.down };
   }

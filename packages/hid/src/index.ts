@@ -2,7 +2,7 @@ export { Timer, type Cancel, type Clock } from './clock';
 export { REPORT_DESCRIPTOR, REPORT_ID } from './descriptor';
 export { HidSender, type HeldInput } from './HidSender';
 export { RATE, type Rate } from './RateLimit';
-export { TAP_MS, type Transport } from './reports';
+export { MAX_STEP, TAP_MS, type Transport } from './reports';
 export { BUTTON, KEY, LED, MEDIA_KEY } from './usages';
 export { charactersOf, plainText } from './text/characters';
 export { Typist, type TypingProgress } from './text/Typist';

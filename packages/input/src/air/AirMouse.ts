@@ -51,7 +51,7 @@ export class AirMouse {
 
   /** Sends the sample's movement in the same tick. */
   sample(sample: MotionSample): void {
-    const step = this.pointer.step(sample, this.settings);
+    const step = this.pointer.step(sample, this.settings, this.options.sender.rate);
     if (!step) return;
     this.guard.move(step);
     if (!this.settings.dwellClick) return;

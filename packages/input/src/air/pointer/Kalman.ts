@@ -8,6 +8,10 @@ export class Kalman {
     this.covariance = new Float64Array(size * size);
   }
 
+  getVariance(index: number): number {
+    return this.covariance[index * this.size + index]!;
+  }
+
   /** Forgets all that is known of one error, but for its likely size. */
   reset(index: number, variance: number): void {
     const { size, covariance } = this;

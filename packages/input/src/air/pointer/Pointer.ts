@@ -1,6 +1,9 @@
+import type { Rate } from '@wristwand/hid';
+
 import type { MotionSample } from '../../motion';
 import { Remainder } from '../../Remainder';
 import type { AirSettings, Counts } from '../types';
+import { FlickDetector } from './FlickDetector';
 import { COUNTS_PER_RADIAN, toFormulaAxes, turnOf } from './formulas';
 import { Fusion } from './Fusion';
 import { Leveller } from './Leveller';
@@ -19,6 +22,7 @@ export class Pointer {
   private readonly rest = new RestDetector();
   private readonly fusion = new Fusion();
   private leveller = new Leveller();
+  private flickDetector = new FlickDetector();
   private steadying: { stabiliser: Stabiliser; damper: TremorDamper } | null = null;
   private readonly x = new Remainder();
   private readonly y = new Remainder();
@@ -28,12 +32,13 @@ export class Pointer {
     this.times = new SampleTimes();
     this.fusion.restart();
     this.leveller = new Leveller();
+    this.flickDetector = new FlickDetector();
     this.steadying = null;
     this.clearRemainders();
   }
 
   /** Null for a sample that is broken, or tells nothing new. */
-  step(sample: MotionSample, { wearMode, rotation, stabilise }: AirSettings): Step | null {
+  step(sample: MotionSample, { wearMode, rotation, stabilise }: AirSettings, reportRate: Rate): Step | null {
     const reading = gyroOf(sample);
     if (!reading) return null;
     const seconds = this.times.durationOf(sample.t);
@@ -47,12 +52,13 @@ export class Pointer {
       this.clearRemainders();
     }
 
-    let gyro = toFormulaAxes(this.fusion.follow(reading, force, seconds), rotation);
-    const { up } = this.fusion;
+    const { rate, up } = this.fusion.fuseSample(reading, force, seconds);
+    let gyro = toFormulaAxes(rate, rotation);
     if (up) gyro = this.leveller.apply(gyro, toFormulaAxes(up, rotation), wearMode);
     let turn = turnOf(gyro, wearMode);
 
-    if (stabilise) {
+    // Smoothing a flick would add the filter's decay to the report backlog, and delay the pointer's stop.
+    if (stabilise && !this.flickDetector.detectFlick(turn, seconds, reportRate)) {
       const { stabiliser, damper } = (this.steadying ??= { stabiliser: new Stabiliser(), damper: new TremorDamper() });
       turn = damper.apply(stabiliser.apply(turn), turn, seconds);
     } else {

@@ -2,8 +2,6 @@
 const MIN_SWING = 0.1;
 /** Half a cycle at 3 Hz, in seconds. Deliberate movement reverses more slowly. */
 const MAX_SWING_SECONDS = 0.17;
-/** A reach with a correction, or the knock of a tap, has fewer quick reversals in a row than this. */
-const SWINGS_OF_TREMOR = 5;
 
 /** Watches one axis for a rate that keeps reversing at the pace of tremor. */
 export class TremorDetector {
@@ -12,8 +10,11 @@ export class TremorDetector {
   private seconds = Infinity;
   private swings = 0;
 
-  /** `speed` is the arm's without its tremor. No fast arm is smooth, so a swing has to exceed that too. */
-  follow(rate: number, speed: number, dt: number): boolean {
+  /**
+   * Returns the number of consecutive quick reversals of `rate`. `speed` is the arm's rate without its tremor:
+   * fast movement is never smooth, so a reversal has to exceed that too.
+   */
+  countReversals(rate: number, speed: number, dt: number): number {
     this.seconds += dt;
     if (this.seconds > MAX_SWING_SECONDS) this.swings = 0;
     const retreat = this.rising ? this.peak - rate : rate - this.peak;
@@ -25,6 +26,10 @@ export class TremorDetector {
       this.seconds = 0;
       this.swings += 1;
     }
-    return this.swings >= SWINGS_OF_TREMOR;
+    return this.swings;
+  }
+
+  resetCount(): void {
+    this.swings = 0;
   }
 }

@@ -1,4 +1,4 @@
-import { add, cross, dot, normalise, type Vector } from './vector';
+import { cross, dot, normalise, type Vector } from './vector';
 
 /** The world's directions, as unit vectors on the device's axes. With no compass, east is any level direction. */
 export type Horizon = Readonly<{ east: Vector; north: Vector; up: Vector }>;
@@ -15,12 +15,19 @@ export function carry({ east, up }: Horizon, rate: Vector, dt: number): Horizon 
   const angleSquared = dot(rate, rate) * dt * dt;
   const sideways = dt * (1 - angleSquared / 6);
   const inwards = dt * dt * (0.5 - angleSquared / 24);
-  const turnedEast = turn(east, rate, sideways, inwards);
-  const turnedUp = turn(up, rate, sideways, inwards);
+  const turnedEast = rotateDirection(east, rate, sideways, inwards);
+  const turnedUp = rotateDirection(up, rate, sideways, inwards);
   return { east: turnedEast, north: cross(turnedUp, turnedEast), up: turnedUp };
 }
 
-function turn(direction: Vector, rate: Vector, sideways: number, inwards: number): Vector {
-  const tangent = cross(direction, rate);
-  return add(add(direction, tangent, sideways), cross(tangent, rate), inwards);
+/** The cross products are inlined to avoid allocating intermediate vectors, since this runs twice per sample. */
+function rotateDirection({ x, y, z }: Vector, { x: rx, y: ry, z: rz }: Vector, sideways: number, inwards: number): Vector {
+  const tx = y * rz - z * ry;
+  const ty = z * rx - x * rz;
+  const tz = x * ry - y * rx;
+  return {
+    x: x + sideways * tx + inwards * (ty * rz - tz * ry),
+    y: y + sideways * ty + inwards * (tz * rx - tx * rz),
+    z: z + sideways * tz + inwards * (tx * ry - ty * rx),
+  };
 }

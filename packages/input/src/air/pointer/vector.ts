@@ -11,6 +11,10 @@ export function scale(a: Vector, times: number): Vector {
   return add(ZERO, a, times);
 }
 
+export function getMidpoint(a: Vector, b: Vector): Vector {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2, z: (a.z + b.z) / 2 };
+}
+
 export function dot(a: Vector, b: Vector): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
