@@ -17,28 +17,42 @@ export type Row = {
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const NO_READING = /^([+-]?(nan|inf|infinity))?$/i;
+const UNICODE_MINUS = '\u2212';
+/** Sensor loggers and spreadsheets write titles and metadata above the header. */
+const MAX_PREAMBLE_LINES = 100;
 
 type Line = { line: number; cells: string[] };
 
 /** The rows of a CSV file with a header. It must have all of `required`, and either all or none of `optional`. */
 export function readTable(text: string, required: readonly string[], optional: readonly string[] = []): Row[] {
-  const [header = { line: 1, cells: [] }, ...lines] = linesOf(text);
+  const { lines, delimiter } = parseFromHeader(text, required);
+  const [header = { line: 1, cells: [] }, ...dataLines] = lines;
   const names = header.cells.map((name) => name.toLowerCase());
-  const wanted = optional.some((name) => names.includes(name)) ? [...required, ...optional] : required;
-  for (const name of wanted) {
+  const expectedNames = optional.some((name) => names.includes(name)) ? [...required, ...optional] : required;
+  for (const name of expectedNames) {
     if (!names.includes(name)) {
-      throw new MalformedFile(header.line, `no column is named "${name}"; the header needs ${wanted.join(',')}`);
+      throw new MalformedFile(
+        header.line,
+        `no column is named "${name}"; expected a header with ${expectedNames.join(',')}`,
+      );
     }
     if (names.indexOf(name) !== names.lastIndexOf(name))
       throw new MalformedFile(header.line, `two columns are named "${name}"`);
   }
-  return lines.map((line) => rowOf(line, names));
+  // Spreadsheets delimit with semicolons in the locales that write a decimal comma.
+  return dataLines.map((line) => createRow(line, names, delimiter === ';' ? ',' : '.'));
 }
 
-function linesOf(text: string): Line[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: ',' });
+/** Returns the non-empty lines from the first one that names every `required` column, or all of them if none does. */
+function parseFromHeader(text: string, required: readonly string[]): { lines: Line[]; delimiter: string } {
+  const textLines = text.split(/\r\n?|\n/);
+  const headerIndex = textLines.slice(0, MAX_PREAMBLE_LINES + 1).findIndex((textLine) => hasColumns(textLine, required));
+  const startIndex = Math.max(headerIndex, 0);
+  const { delimiter } = Papa.parse(textLines[startIndex] ?? '').meta;
+  const { data, errors } = Papa.parse<string[]>(textLines.slice(startIndex).join('\n'), { delimiter });
+
   const lines: Line[] = [];
-  let line = 1;
+  let line = startIndex + 1;
   for (const [index, cells] of data.entries()) {
     if (errors[0]?.row === index) throw new MalformedFile(line, errors[0].message);
     const content = cells.join('');
@@ -46,17 +60,23 @@ function linesOf(text: string): Line[] {
     // A quoted cell can run over several lines.
     line += content.split('\n').length;
   }
-  return lines;
+  return { lines, delimiter };
 }
 
-function rowOf({ line, cells }: Line, names: readonly string[]): Row {
-  if (cells.length !== names.length) {
+function hasColumns(textLine: string, names: readonly string[]): boolean {
+  const [cells = []] = Papa.parse<string[]>(textLine).data;
+  return names.every((name) => cells.some((cell) => cell.trim().toLowerCase() === name));
+}
+
+function createRow({ line, cells }: Line, names: readonly string[], decimalSeparator: string): Row {
+  if (cells.length < names.length || cells.slice(names.length).some((cell) => cell !== '')) {
     throw new MalformedFile(line, `the header has ${names.length} columns, and this row has ${cells.length}`);
   }
   const cellAt = (column: string): string => cells[names.indexOf(column)] ?? '';
   const number = (column: string): number => {
     const cell = cellAt(column);
-    if (DECIMAL.test(cell) && Number.isFinite(Number(cell))) return Number(cell);
+    const literal = cell.replace(decimalSeparator, '.').replace(UNICODE_MINUS, '-');
+    if (DECIMAL.test(literal) && Number.isFinite(Number(literal))) return Number(literal);
     throw new MalformedFile(line, `${column} is "${cell}", and should be a number such as -0.25`);
   };
   return { line, number, reading: (column) => (NO_READING.test(cellAt(column)) ? NaN : number(column)) };
