@@ -14,6 +14,8 @@ import { t } from '@/translations';
 type ModeChipProps = {
   /** The TouchSurface beneath it decides what is a tap. */
   passive?: boolean;
+  /** Omits the mode name on a phone. */
+  compact?: boolean;
 };
 
 /** The chip's touch target when it stands at the top of the screen. */
@@ -23,7 +25,7 @@ export function chipArea({ phone, width: screenWidth, insets }: Display): Screen
 }
 
 /** Shows the link and the mode, and opens the mode menu. */
-export function ModeChip({ passive = false }: ModeChipProps): ReactNode {
+export function ModeChip({ passive = false, compact = false }: ModeChipProps): ReactNode {
   const { controls } = useSession();
   const display = useDisplay();
   const mode = useSessionState('control', (state) => state.mode);
@@ -32,12 +34,12 @@ export function ModeChip({ passive = false }: ModeChipProps): ReactNode {
 
   const open = (): void => controls.showPanel('modeMenu');
   const label = `${t('modes.menu')}: ${t(`modes.name.${mode}`)}, ${t(connected ? 'link.status.connected' : 'link.status.reconnecting')}`;
-  const style = [styles.target, { width, height }];
+  const style = [styles.target, { width: compact ? undefined : width, height }];
   const chip = (
     <View style={[styles.chip, display.phone && styles.onPhone]}>
       <View style={[styles.dot, { backgroundColor: connected ? palette.good : palette.bad }]} />
       <Glyph name={mode} tone="muted" size={14} />
-      {display.phone ? <Label kind="caption">{t(`modes.name.${mode}`)}</Label> : null}
+      {display.phone && !compact ? <Label kind="caption">{t(`modes.name.${mode}`)}</Label> : null}
     </View>
   );
 

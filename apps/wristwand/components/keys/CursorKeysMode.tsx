@@ -1,7 +1,8 @@
 import { EDGE_SHARE, LONG_PRESS_MS, sameZone, type CentreKey, type Zone } from '@wristwand/input';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ModeChip } from '@/components/control/ModeChip';
 import { ArrowZone } from '@/components/keys/ArrowZone';
 import { SwipeHint } from '@/components/keys/SwipeHint';
 import { Fading } from '@/components/ui/Fading';
@@ -33,7 +34,7 @@ const CORNERS = [
 
 export function CursorKeysMode(): ReactNode {
   const { keys } = useSession().controls;
-  const { width, height } = useDisplay();
+  const { phone, width, height } = useDisplay();
   useEffect(() => keys.setSize({ width, height }), [keys, width, height]);
 
   const diagonals = useSessionState('saved', ({ settings }) => settings.diagonalKeys);
@@ -51,38 +52,47 @@ export function CursorKeysMode(): ReactNode {
   const size = Math.min(width, height) * (1 - 2 * EDGE_SHARE) - space.small;
 
   return (
-    <TouchSurface sink={keys} style={styles.pad}>
-      {[...EDGES, ...(diagonals ? CORNERS : [])].map((zone) => (
-        <ArrowZone
-          key={zone.name}
-          zone={zone}
-          label={t(`keys.arrow.${zone.name}`)}
-          lit={lit.some((other) => sameZone(other, zone))}
-        />
-      ))}
-      <SurfaceButton
-        label={t('keys.name.enter')}
-        onActivate={() => keys.tapKey('enter')}
-        style={[styles.centre, { width: size, height: size }]}
-      >
-        <Glyph name="enter" tone={pressing ? 'accent' : 'muted'} />
-        <Ring size={size} thickness={2} fill={pressing ? 1 : 0} durationMs={pressing ? LONG_PRESS_MS : 0} />
-      </SurfaceButton>
-      {touched ? null : <SwipeHint />}
-      {flash ? (
-        <Fading key={flash.count} afterMs={FLASH_MS} style={styles.flash}>
-          <Label kind="strong" tone="onAccent">
-            {t(`keys.name.${flash.key}`)}
-          </Label>
-        </Fading>
+    <>
+      <TouchSurface sink={keys} style={styles.pad}>
+        {[...EDGES, ...(diagonals ? CORNERS : [])].map((zone) => (
+          <ArrowZone
+            key={zone.name}
+            zone={zone}
+            label={t(`keys.arrow.${zone.name}`)}
+            lit={lit.some((other) => sameZone(other, zone))}
+          />
+        ))}
+        <SurfaceButton
+          label={t('keys.name.enter')}
+          onActivate={() => keys.tapKey('enter')}
+          style={[styles.centre, { width: size, height: size }]}
+        >
+          <Glyph name="enter" tone={pressing ? 'accent' : 'muted'} />
+          <Ring size={size} thickness={2} fill={pressing ? 1 : 0} durationMs={pressing ? LONG_PRESS_MS : 0} />
+        </SurfaceButton>
+        {touched ? null : <SwipeHint />}
+        {flash ? (
+          <Fading key={flash.count} afterMs={FLASH_MS} style={styles.flash}>
+            <Label kind="strong" tone="onAccent">
+              {t(`keys.name.${flash.key}`)}
+            </Label>
+          </Fading>
+        ) : null}
+      </TouchSurface>
+      {phone ? (
+        <View style={styles.chip}>
+          <ModeChip compact />
+        </View>
       ) : null}
-    </TouchSurface>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   pad: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.background },
   centre: { alignItems: 'center', justifyContent: 'center' },
+  // At the top of the centre zone. A watch has no free area for the chip.
+  chip: { position: 'absolute', top: `${EDGE_SHARE * 100}%`, alignSelf: 'center' },
   flash: {
     paddingHorizontal: space.medium,
     paddingVertical: space.small,
