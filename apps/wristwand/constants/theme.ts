@@ -28,6 +28,10 @@ export const typeScale = {
 
 export type TypeStyle = keyof typeof typeScale;
 
+export function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * 1.25);
+}
+
 /** Lengths are in dp, on a 4 dp grid. */
 export const space = { tight: 4, small: 8, medium: 12, large: 16, wide: 24 } as const;
 

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { palette, typeScale, type Tone, type TypeStyle } from '@/constants/theme';
+import { getLineHeight, palette, typeScale, type Tone, type TypeStyle } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 
 /** A watch's layouts hold text up to 30% larger. */
@@ -10,7 +10,7 @@ export function useTypeStyle(kind: TypeStyle, tone: Tone): { style: TextStyle; m
   const device = useSession().platform.hardware.formFactor === 'phone' ? 'phone' : 'watch';
   const { fontFamily, [device]: fontSize } = typeScale[kind];
   return {
-    style: { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.25), color: palette[tone] },
+    style: { fontFamily, fontSize, lineHeight: getLineHeight(fontSize), color: palette[tone] },
     maxFontSizeMultiplier: MAX_GROWTH[device],
   };
 }

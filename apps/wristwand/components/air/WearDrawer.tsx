@@ -12,20 +12,17 @@ import { t } from '@/translations';
 
 const LEFT_TO_RIGHT: readonly WearMode[] = ['leftWrist', 'hand', 'rightWrist'];
 
-/** Narrow enough on a watch that both two-word captions wrap. */
-const COLUMN = 50;
-
 export function WearDrawer(): ReactNode {
   const { stores, controls, platform } = useSession();
-  const { phone, scale } = useDisplay();
+  const { phone } = useDisplay();
   const current = useSessionState('saved', ({ settings }) => settings.wearMode);
 
   const choice = (wearMode: WearMode): RoundButtonProps => ({
     icon: wearMode === 'hand' ? 'hand' : 'watch',
     label: t(`air.wear.${wearMode}`),
+    caption: phone ? undefined : t(`air.wear.${wearMode}`).replace(' ', '\n'),
     role: 'radio',
     lit: wearMode === current,
-    style: !phone && { width: COLUMN * scale },
     onPress: () => {
       changeSettings(stores.saved, { wearMode });
       platform.hardware.tick();
@@ -38,7 +35,7 @@ export function WearDrawer(): ReactNode {
       <Label kind="title" role="heading">
         {t('air.wornOn')}
       </Label>
-      <ButtonRow buttons={LEFT_TO_RIGHT.map(choice)} />
+      <ButtonRow column={50} buttons={LEFT_TO_RIGHT.map(choice)} />
     </Drawer>
   );
 }

@@ -20,7 +20,7 @@ export function ModeMenu(): ReactNode {
   const choice = (mode: Mode): RoundButtonProps => ({
     icon: mode,
     label: t(`modes.name.${mode}`),
-    caption: t(`modes.short.${mode}`),
+    caption: t(phone ? `modes.name.${mode}` : `modes.short.${mode}`),
     role: 'radio',
     lit: mode === current,
     onPress: () => controls.setMode(mode),
@@ -28,13 +28,13 @@ export function ModeMenu(): ReactNode {
   const media: RoundButtonProps = { icon: 'play', label: t('media.title'), onPress: () => controls.showPanel('media') };
   const devices: RoundButtonProps = { icon: 'computer', label: t('devices.title'), onPress: () => controls.leave() };
 
-  // The longest captions take the middle column, where a circle has room for them.
+  // Devices has the widest caption, so it is in the middle column, where a round display does not clip it.
   return (
     <Page top={0.15}>
       {phone ? <PanelHeading /> : null}
       <View style={phone ? styles.onPhone : styles.onWatch}>
         <ButtonRow buttons={[choice('air'), { ...choice('touchpad'), style: round && styles.raised }, choice('keys')]} />
-        <ButtonRow buttons={[media, { ...choice('keyboard'), style: round && styles.lowered }, devices]} />
+        <ButtonRow buttons={[choice('keyboard'), { ...devices, style: round && styles.lowered }, media]} />
       </View>
       <PillButton label={t('common.close')} onPress={() => controls.showPanel(null)} />
     </Page>

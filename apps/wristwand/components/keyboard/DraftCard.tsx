@@ -5,13 +5,15 @@ import { draftNotes } from '@/components/keyboard/draftNotes';
 import { DraftField } from '@/components/keyboard/DraftField';
 import { DraftText } from '@/components/keyboard/DraftText';
 import { Note } from '@/components/ui/Note';
-import { corner, palette, space } from '@/constants/theme';
+import { corner, getLineHeight, palette, space, typeScale } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/translations';
 
-/** About two lines on a watch. A longer text gets a taller card. */
-const SHORT_TEXT = 36;
+/** An estimate for the smallest watch. Text beyond `MAX_VISIBLE_LINES` scrolls inside the card. */
+const CHARACTERS_PER_LINE = 16;
+const MAX_VISIBLE_LINES = 3;
+const LINE_HEIGHT = getLineHeight(typeScale.body.watch);
 
 type DraftCardProps = { characters: readonly string[]; editing: boolean; onEditing: (editing: boolean) => void };
 
@@ -22,13 +24,16 @@ export function DraftCard({ characters, editing, onEditing }: DraftCardProps): R
     characters,
     useSessionState('draft', ({ result }) => result),
   );
-  const minHeight = (characters.length > SHORT_TEXT ? 92 : 52) * scale;
+  const lineCount = Math.min(MAX_VISIBLE_LINES, Math.ceil(characters.length / CHARACTERS_PER_LINE));
+  const textStyle = [styles.text, { minHeight: lineCount * LINE_HEIGHT }];
   const empty = !editing && characters.length === 0;
 
   return (
-    <View style={[styles.card, phone ? styles.onPhone : styles.onWatch, editing && styles.editing, { minHeight }]}>
-      {editing ? <DraftField onDone={() => onEditing(false)} style={styles.text} /> : null}
-      {editing || empty ? null : <DraftText characters={characters} onEdit={() => onEditing(true)} style={styles.text} />}
+    <View
+      style={[styles.card, phone ? styles.onPhone : styles.onWatch, editing && styles.editing, { minHeight: 52 * scale }]}
+    >
+      {editing ? <DraftField onDone={() => onEditing(false)} style={textStyle} /> : null}
+      {editing || empty ? null : <DraftText characters={characters} onEdit={() => onEditing(true)} style={textStyle} />}
       {empty && notes.length === 0 ? <Note>{t('keyboard.placeholder')}</Note> : null}
       {notes.map(({ key, text, tone }) => (
         <Note key={key} announce={key !== 'counter'} tone={tone}>

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { MAX_TEXT_LENGTH } from '@/stores/draft';
 import { t } from '@/translations';
@@ -15,6 +16,7 @@ import { t } from '@/translations';
 export function DraftPage(): ReactNode {
   const { controls, platform } = useSession();
   const { composer } = controls;
+  const { phone } = useDisplay();
   const { text, capsLock, result } = useSessionState('draft', (state) => state);
   const characters = useMemo(() => charactersOf(text), [text]);
   const [editing, setEditing] = useState(false);
@@ -30,8 +32,8 @@ export function DraftPage(): ReactNode {
     { icon: 'send', label: t('keyboard.send'), lit: sendable, disabled: !sendable, onPress: () => composer.send() },
     { icon: 'microphone', label: t('keyboard.speak'), onPress: () => void composer.speak() },
   ];
-  const corrections: RoundButtonProps[] = [
-    { icon: 'close', label: t('keyboard.clear'), disabled: text === '', onPress: clear },
+  const clearButton: RoundButtonProps = { icon: 'close', label: t('keyboard.clear'), disabled: text === '', onPress: clear };
+  const hostKeyButtons: RoundButtonProps[] = [
     { icon: 'backspace', label: t('keys.name.backspace'), onPress: () => composer.tapKey('backspace') },
     { icon: 'enter', label: t('keys.name.enter'), onPress: () => composer.tapKey('enter') },
   ];
@@ -50,7 +52,8 @@ export function DraftPage(): ReactNode {
         />
       ) : null}
       <ButtonRow buttons={main} />
-      <ButtonRow buttons={corrections} />
+      <ButtonRow buttons={phone ? [clearButton, ...hostKeyButtons] : hostKeyButtons} column={60} />
+      {phone ? null : <ButtonRow buttons={[clearButton]} />}
       {result?.kind === 'notHeard' && result.reason === 'microphoneDenied' ? (
         <PillButton label={t('common.openSettings')} onPress={platform.permissions.openAppSettings} />
       ) : null}

@@ -40,7 +40,11 @@ export function ArrowZone({ zone: { column, row }, label, lit }: ArrowZoneProps)
     <SurfaceButton label={label} onActivate={tap} style={placeAt({ x, y, width, height })}>
       <View style={[styles.key, display.phone && styles.onPhone, isCorner && styles.corner, lit && styles.lit]}>
         <View style={{ transform }}>
-          <Glyph name="chevronRight" tone={lit ? 'accent' : isCorner ? 'muted' : 'text'} size={isCorner ? 18 : 26} />
+          <Glyph
+            name={isCorner ? 'arrowRight' : 'chevronRight'}
+            tone={lit ? 'accent' : isCorner ? 'muted' : 'text'}
+            size={isCorner ? 18 : 26}
+          />
         </View>
       </View>
     </SurfaceButton>

@@ -9,21 +9,23 @@ type PageProps = {
   children: ReactNode;
   /** Where the content starts on a circle, as a share of the diameter. The wider it begins, the lower it must. */
   top?: number;
+  /** Bottom padding on a circle, as a fraction of the diameter. By default the last row can scroll to the centre. */
+  bottom?: number;
 };
 
-function paddingFor({ phone, round, width, insets }: Display, top: number): ViewStyle {
+function getPadding({ phone, round, width, insets }: Display, top: number, bottom?: number): ViewStyle {
   if (phone) {
     const side = space.large + Math.max(insets.left, insets.right);
     return { gap: space.small, paddingHorizontal: side, paddingTop: insets.top, paddingBottom: insets.bottom + space.wide };
   }
   if (!round)
     return { gap: space.tight, paddingHorizontal: space.small, paddingTop: (width * top) / 2, paddingBottom: space.large };
-  // The last row can be brought to the centre, where the circle is widest.
-  return { gap: space.tight, paddingHorizontal: width * 0.06, paddingTop: width * top, paddingBottom: (width - TARGET) / 2 };
+  const paddingBottom = bottom === undefined ? (width - TARGET) / 2 : width * bottom;
+  return { gap: space.tight, paddingHorizontal: width * 0.06, paddingTop: width * top, paddingBottom };
 }
 
 /** A column that scrolls by touch or crown, and keeps clear of the bezel, the system's bars and the keyboard. */
-export function Page({ children, top = 0.08 }: PageProps): ReactNode {
+export function Page({ children, top = 0.08, bottom }: PageProps): ReactNode {
   const display = useDisplay();
 
   return (
@@ -32,7 +34,7 @@ export function Page({ children, top = 0.08 }: PageProps): ReactNode {
         {...useCrownScroll()}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={[styles.content, paddingFor(display, top)]}
+        contentContainerStyle={[styles.content, getPadding(display, top, bottom)]}
       >
         {children}
       </ScrollView>

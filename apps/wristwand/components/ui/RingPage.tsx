@@ -31,10 +31,10 @@ export function RingPage({ fill, icon, figure, role, action, children }: RingPag
 
   return (
     <>
-      <Page>
+      <Page top={0.1} bottom={0.08}>
         <PageBody>
           <View style={[styles.figure, phone && styles.dial]}>
-            <Glyph name={icon} tone="accent" />
+            {phone ? <Glyph name={icon} tone="accent" /> : null}
             <Label kind="digits" role={role}>
               {figure}
             </Label>
@@ -42,7 +42,7 @@ export function RingPage({ fill, icon, figure, role, action, children }: RingPag
           </View>
           {children}
         </PageBody>
-        <RoundButton {...action} style={styles.action} />
+        <RoundButton {...action} caption={phone ? action.label : null} style={styles.action} />
       </Page>
       {phone ? null : ring}
     </>

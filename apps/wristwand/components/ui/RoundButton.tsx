@@ -31,7 +31,7 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : lit}
-      style={[styles.button, phone && styles.roomy, style]}
+      style={[styles.button, phone && styles.roomy, caption === null && styles.iconOnly, style]}
     >
       <View style={[styles.circle, lit && styles.lit, { width: side, height: side }]}>
         <Glyph name={icon} tone={lit ? 'onAccent' : 'text'} size={size * 0.42} />
@@ -48,6 +48,7 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: 1 },
   roomy: { gap: space.small },
+  iconOnly: { borderRadius: corner.pill },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill, backgroundColor: palette.control },
   lit: { backgroundColor: palette.accent },
 });

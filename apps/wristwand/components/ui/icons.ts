@@ -1,4 +1,5 @@
 // One import each: the package's index would put every icon it has into the bundle.
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
@@ -47,6 +48,7 @@ import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   air: MousePointer2,
+  arrowRight: ArrowRight,
   back: Undo2,
   backspace: Delete,
   bluetooth: Bluetooth,
