@@ -5,6 +5,7 @@ import type { Rig } from '../../rig/Rig';
 import { addSecondFinger } from '../input/addSecondFinger';
 import { scrollByDragging, turnCrownByWheel } from '../input/scrolling';
 import { steerArmByKeys } from '../input/steerArmByKeys';
+import { suppressGhostClicks } from '../input/suppressGhostClicks';
 
 type AppFrameProps = { rig: Rig; twoFingers: boolean };
 
@@ -23,6 +24,7 @@ export function AppFrame({ rig, twoFingers }: AppFrameProps): ReactElement {
     setRoot(frame.document.documentElement);
     addSecondFinger(frame, () => iframe.dataset.twoFingers === 'true');
     scrollByDragging(frame);
+    suppressGhostClicks(frame);
     steerArmByKeys(frame, rig);
     if (rig.setup.getState().screen !== 'phone') turnCrownByWheel(frame.document.body, rig.turnCrown);
   }
