@@ -69,10 +69,13 @@ export class Fingers {
   async swipe(place: Place, { x = 0, y = 0 }: Partial<Point>, { ms = SWIPE.ms, fingers = 1 }: Stroke = {}) {
     await this.stroke(place, fingers, async () => {
       const starts = [...this.touching];
+      let elapsedMs = 0;
       for (let step = 1; step <= SWIPE.steps; step += 1) {
-        const share = step / SWIPE.steps;
-        for (const [id, start] of starts) this.touching.set(id, { x: start.x + share * x, y: start.y + share * y });
-        await this.clock.advance(ms / SWIPE.steps);
+        const progress = step / SWIPE.steps;
+        for (const [id, start] of starts) this.touching.set(id, { x: start.x + progress * x, y: start.y + progress * y });
+        const stepMs = Math.round(progress * ms) - elapsedMs;
+        elapsedMs += stepMs;
+        await this.clock.advance(stepMs);
         await this.send('touchMove', [...this.touching]);
       }
     });

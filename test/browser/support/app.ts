@@ -32,7 +32,7 @@ export function appOn(page: Page, device: DeviceOnPage) {
       await button('Settings').click();
       for (const name of settings) await frame.getByRole('switch', { name }).check();
       await device.press('back');
-      await host().click();
+      await host('Connected').click();
       await expect(signs.air).toBeVisible();
     },
   });

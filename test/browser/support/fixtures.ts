@@ -2,9 +2,11 @@ import { test as base, expect } from '@playwright/test';
 
 import { formatAddress, type Setup, type Start } from '../../../dev/preview/rig/address';
 import type { Screen } from '../../../dev/preview/rig/displays';
+import type { SentReport } from '../../standIns/transcript';
 import { APP_FRAME, appOn } from './app';
 import { armOn } from './arm';
 import { computerOn, type ComputerOnPage } from './computer';
+import { ControlScreen } from './ControlScreen';
 import { deviceOn, type DeviceOnPage } from './device';
 import { Fingers } from './Fingers';
 import { TestClock } from './TestClock';
@@ -14,6 +16,9 @@ type Fixtures = {
   open: (screen?: Screen, start?: Start | null, options?: Partial<Omit<Setup, 'screen' | 'start'>>) => Promise<void>;
   app: ReturnType<typeof appOn>;
   touch: Fingers;
+  controlScreen: ControlScreen;
+  /** Stops the clock, runs `action`, and returns the reports sent during it and in the following second. */
+  captureReports: (action: () => Promise<unknown>) => Promise<SentReport[]>;
   arm: ReturnType<typeof armOn>;
   device: DeviceOnPage;
   computer: ComputerOnPage;
@@ -31,6 +36,17 @@ export const test = base.extend<Fixtures>({
 
   touch: async ({ page, context, clock }, provide) =>
     provide(new Fingers(await context.newCDPSession(page), page.locator(APP_FRAME), clock)),
+
+  controlScreen: ({ app, touch }, provide) => provide(new ControlScreen(app, touch)),
+
+  captureReports: ({ clock, computer }, provide) =>
+    provide(async (action) => {
+      await clock.hold();
+      const initialReportCount = (await computer.reports()).length;
+      await action();
+      await clock.advance(1000);
+      return (await computer.reports()).slice(initialReportCount);
+    }),
 
   open: ({ page, app, device }, provide) =>
     provide(async (screen = 'round', start = null, options = {}) => {
