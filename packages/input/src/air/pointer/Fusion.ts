@@ -94,13 +94,13 @@ export class Fusion {
     this.speedNorth += dot(force, horizon.north) * dt;
     this.activityMeter.addSample(rate, force, dt);
     this.sinceCorrection += dt;
-    if (this.sinceCorrection >= CORRECTION_SECONDS) this.learnFromGravity(horizon);
+    if (this.sinceCorrection >= CORRECTION_SECONDS) this.learnFromGravity(horizon, rate);
   }
 
-  private learnFromGravity(horizon: Horizon): void {
+  private learnFromGravity(horizon: Horizon, rate: Vector): void {
     const { activityMeter, kalman, force, sinceCorrection: seconds } = this;
     const forceChange = gapBetween(force, this.forceAtCorrection);
-    activityMeter.endBlock(seconds);
+    activityMeter.endBlock(rate, seconds);
     this.forceAtCorrection = force;
     this.sinceCorrection = 0;
     this.propagateCovariance(horizon, seconds);

@@ -1,4 +1,5 @@
-import { add, dot, gapBetween, lengthOf, scale, ZERO, type Vector } from './vector';
+import { add, dot, gapBetween, lengthOf, ZERO, type Vector } from './vector';
+import { VectorIntegral } from './VectorIntegral';
 
 const BLOCK_SECONDS = 0.25;
 const BLOCKS_OF_REST = 5;
@@ -23,18 +24,18 @@ type Block = { rate: Vector; force: Vector };
 export class RestDetector {
   private blocks: Block[] = [];
   private seconds = 0;
-  private rateSum = ZERO;
+  private readonly rateIntegral = new VectorIntegral();
   private squareSum = 0;
-  private forceSum = ZERO;
+  private readonly forceIntegral = new VectorIntegral();
   private bias = ZERO;
   private tolerance = MAX_BIAS;
 
   /** Returns the bias, a few times a second, while the device is at rest. */
   follow(rate: Vector, force: Vector, dt: number): Vector | null {
     this.seconds += dt;
-    this.rateSum = add(this.rateSum, rate, dt);
+    this.rateIntegral.addSample(rate, dt);
     this.squareSum += dot(rate, rate) * dt;
-    this.forceSum = add(this.forceSum, force, dt);
+    this.forceIntegral.addSample(force, dt);
     if (this.seconds < BLOCK_SECONDS) return null;
 
     this.tolerance += BIAS_CREEP * this.seconds;
@@ -44,14 +45,13 @@ export class RestDetector {
   }
 
   private closeBlock(): void {
-    const rate = scale(this.rateSum, 1 / this.seconds);
+    const rate = this.rateIntegral.takeMean(this.seconds);
     const variance = this.squareSum / this.seconds - dot(rate, rate);
     // Some drivers report exactly zero at rest.
     const quiet = this.squareSum === 0 || (variance > MIN_NOISE ** 2 && variance < MAX_NOISE ** 2);
-    const block = { rate, force: scale(this.forceSum, 1 / this.seconds) };
+    const block = { rate, force: this.forceIntegral.takeMean(this.seconds) };
     this.blocks = quiet ? [...this.blocks, block].slice(-BLOCKS_OF_REST) : [];
     this.seconds = this.squareSum = 0;
-    this.rateSum = this.forceSum = ZERO;
   }
 
   private steadyRate(): Vector | null {
