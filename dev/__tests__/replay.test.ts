@@ -13,6 +13,7 @@ import { replay } from '../replay/replay';
 
 const FILES = {
   'turn.csv': 't,gx,gy,gz\n7.00,0.08,0.12,-0.4\n7.01,0.08,0.12,-0.4\n',
+  'negative.csv': 't,gx,gy,gz\n-5,0,0,0\n',
   'taps.csv': 'down,up\n8,8.06\n9,9.5\n',
   'broken.csv': 't,gx,gy,gz\n0,0,0,0\n0.01,0,fast,0\n',
 };
@@ -82,6 +83,7 @@ it.each([
   ['turn.csv', '--wear must be one of'],
   ['turn.csv --wear ankle', '--wear must be one of'],
   ['turn.csv --wear hand --fast', '--fast'],
+  ['negative.csv --wear hand --taps taps.csv', 'negative.csv: t starts at -5'],
   ['missing.csv --wear hand', 'missing.csv: '],
   ['turn.csv --wear hand --taps turn.csv', 'turn.csv: line 1: no column is named "down"'],
 ])('rejects the arguments "%s" with "%s"', async (commandLine, message) => {

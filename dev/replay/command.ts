@@ -50,6 +50,9 @@ export async function runReplayCommand(args: string[], folder: string): Promise<
 
   const samples = load(trace, readTrace);
   const taps = values.taps === undefined ? [] : load(values.taps, readTaps);
+  const startSeconds = samples[0]?.t ?? 0;
+  // The replay clock starts at 0, so it shifts such a trace, and the taps would no longer line up.
+  if (taps.length > 0 && startSeconds < 0) throw new Error(`${trace}: t starts at ${startSeconds}; --taps needs t >= 0`);
   const { descriptor, reports } = await replay(
     samples,
     { wearMode, stabilize: values.stabilise, reducedRate: values.reduced },
