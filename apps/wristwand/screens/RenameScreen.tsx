@@ -19,10 +19,10 @@ export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): Reac
   const [typed, setTyped] = useState(current);
   const [problem, setProblem] = useState<NameProblem | null>(null);
 
-  const save = (): void => {
-    const found = hosts.rename(address, typed);
-    setProblem(found);
-    if (!found) navigation.goBack();
+  const saveName = (name: string): void => {
+    const validationError = hosts.rename(address, name);
+    setProblem(validationError);
+    if (!validationError) navigation.goBack();
   };
 
   return (
@@ -33,7 +33,8 @@ export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): Reac
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setTyped}
-        onSubmitEditing={save}
+        // A keyboard can change the text and submit in one event batch, before `typed` is updated.
+        onSubmitEditing={({ nativeEvent }) => saveName(nativeEvent.text)}
         style={styles.field}
       />
       {problem ? (
@@ -41,7 +42,7 @@ export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): Reac
           {t(`devices.nameProblem.${problem}`, { max: MAX_NAME_LENGTH })}
         </Note>
       ) : null}
-      <PillButton primary label={t('devices.save')} onPress={save} />
+      <PillButton primary label={t('devices.save')} onPress={() => saveName(typed)} />
     </SubPage>
   );
 }

@@ -21,6 +21,12 @@ body,
   zoom: 1.3;
 }
 
+/* Android draws no focus outline on a text field. */
+input,
+textarea {
+  outline: none;
+}
+
 /* Keys that swing the arm aren't keyboard navigation, so they bring no focus ring. */
 .steering :focus-visible {
   outline: none;

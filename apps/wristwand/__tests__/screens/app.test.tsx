@@ -1,26 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { App } from '@/App';
-
-import { anythingHeld, startConnectedSession, totalMovement } from '../session/rig';
-
-const METRICS = { frame: { x: 0, y: 0, width: 192, height: 192 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
-
-async function showApp() {
-  const rig = await startConnectedSession();
-  const onRender = jest.fn();
-  const view = render(
-    <SafeAreaProvider initialMetrics={METRICS}>
-      <Profiler id="app" onRender={onRender}>
-        <App session={rig.session} />
-      </Profiler>
-    </SafeAreaProvider>,
-  );
-  await screen.findByRole('button', { name: 'Left' }, { timeout: 30_000 });
-  return { ...rig, onRender, view };
-}
+import { anythingHeld, totalMovement } from '../session/rig';
+import { renderApp } from './renderApp';
 
 function swingRight({ platform, clock }) {
   for (let sample = 0; sample < 500; sample += 1) {
@@ -31,7 +12,7 @@ function swingRight({ platform, clock }) {
 }
 
 test('a stream of samples moves the pointer and renders nothing', async () => {
-  const app = await showApp();
+  const app = await renderApp();
   app.onRender.mockClear();
   await act(async () => expect(swingRight(app)).toBeGreaterThan(4900));
   expect(app.onRender).not.toHaveBeenCalled();
@@ -41,13 +22,13 @@ test('a stream of samples moves the pointer and renders nothing', async () => {
 });
 
 test('the pointer outlives the screens, as when Android destroys the activity', async () => {
-  const app = await showApp();
+  const app = await renderApp();
   app.view.unmount();
   expect(swingRight(app)).toBeGreaterThan(4900);
 });
 
 test('a rendering error releases all input, stops the pointer and offers a restart', async () => {
-  const { session, platform } = await showApp();
+  const { session, platform } = await renderApp();
   const reactsReport = jest.spyOn(console, 'error').mockImplementation(() => {});
   await act(async () => session.controls.toggleHold());
   await act(async () => session.stores.control.setState({ mode: 'one that has no screen' }));
@@ -59,7 +40,7 @@ test('a rendering error releases all input, stops the pointer and offers a resta
 });
 
 test('where no browser opens the source link, About shows its address', async () => {
-  const { session, platform } = await showApp();
+  const { session, platform } = await renderApp();
   platform.about.sourceUrl = 'https://example.org/wristwand';
   await act(async () => session.controls.leave());
   for (const name of ['Settings', 'About & source code', 'Source code']) {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { Ring } from '@/components/ui/Ring';
@@ -11,8 +11,8 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useScreenEvent, useSessionState } from '@/hooks/useSession';
 import { t } from '@/translations';
 
-/** The dark gap around the button, in which the dwell click's ring runs. */
-const MOAT = 5;
+/** The gap that contains the dwell ring. It is outside the touch target, since Android's hit areas are rectangular. */
+const GAP_DP = 5;
 
 type PauseButtonProps = { style?: StyleProp<ViewStyle> };
 
@@ -27,23 +27,32 @@ export function PauseButton({ style }: PauseButtonProps): ReactNode {
   });
 
   return (
-    <TouchSurface sink={sink} style={[styles.moat, style]}>
-      <SurfaceButton
-        role="switch"
-        aria-checked={paused}
-        label={t('air.pause')}
-        onActivate={tap}
-        style={[styles.button, touched && styles.touched, paused && styles.latched, { width: size, height: size }]}
-      >
-        <Glyph name="pause" tone={paused ? 'onAccent' : touched ? 'accent' : 'muted'} />
-      </SurfaceButton>
-      {dwellClick ? <Ring size={size + 2 * MOAT - 2} fill={dwellMs === null ? 0 : 1} durationMs={dwellMs ?? 0} /> : null}
-    </TouchSurface>
+    <View style={[styles.gap, style]}>
+      <TouchSurface sink={sink} style={styles.target}>
+        <SurfaceButton
+          role="switch"
+          aria-checked={paused}
+          label={t('air.pause')}
+          onActivate={tap}
+          style={[styles.button, touched && styles.touched, paused && styles.latched, { width: size, height: size }]}
+        >
+          <Glyph name="pause" tone={paused ? 'onAccent' : touched ? 'accent' : 'muted'} />
+        </SurfaceButton>
+      </TouchSurface>
+      {dwellClick ? <Ring size={size + 2 * GAP_DP - 2} fill={dwellMs === null ? 0 : 1} durationMs={dwellMs ?? 0} /> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  moat: { alignSelf: 'center', padding: MOAT, borderRadius: corner.pill, backgroundColor: palette.background },
+  gap: {
+    alignSelf: 'center',
+    padding: GAP_DP,
+    borderRadius: corner.pill,
+    backgroundColor: palette.background,
+    pointerEvents: 'box-none',
+  },
+  target: { borderRadius: corner.pill },
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill, backgroundColor: palette.control },
   touched: { backgroundColor: palette.accentWash },
   latched: { backgroundColor: palette.accent },

@@ -17,7 +17,7 @@ export function ReconnectBanner(): ReactNode {
 
   return (
     <View style={[styles.scrim, phone && styles.scrimOnPhone]}>
-      <View role="alert" aria-live="assertive" style={styles.alert}>
+      <View role="alert" aria-live="assertive" collapsable={false} style={styles.alert}>
         <Tappable
           aria-label={t('link.banner')}
           onPress={() => link.retryNow()}

@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   },
   onPhone: { flexGrow: 1, gap: space.tight, marginVertical: space.small, padding: space.large, borderRadius: corner.panel },
   editing: { borderColor: palette.accent },
-  text: { flexGrow: 1, flexBasis: 24, marginHorizontal: 6, marginTop: 2 },
+  // Yoga ignores `flexBasis` inside a ScrollView, so only `height` stops a long text from growing the card.
+  text: { flexGrow: 1, height: 24, marginHorizontal: 6, marginTop: 2 },
 });

@@ -1,6 +1,6 @@
 import type { Finger, ScreenPoint, TouchSink } from '@wristwand/input';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { chipArea, ModeChip } from '@/components/control/ModeChip';
@@ -9,12 +9,26 @@ import { Fading } from '@/components/ui/Fading';
 import { Note } from '@/components/ui/Note';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, HINT_MS, palette, space } from '@/constants/theme';
-import { useDisplay } from '@/hooks/useDisplay';
+import { useDisplay, type Display } from '@/hooks/useDisplay';
 import { useSession } from '@/hooks/useSession';
 import { t } from '@/translations';
 import { placeAt } from '@/utils/placeAt';
 
 const HINTS = ['tap', 'hold', 'twoFingers'] as const;
+
+/** Android interprets a swipe that starts within this distance of a phone's side as Back. */
+const BACK_GESTURE_INSET_DP = 28;
+
+/** The outline excludes the system's gesture areas. Touches outside it still reach the touchpad. */
+function getPhoneRimMargins(display: Display): ViewStyle {
+  const chip = chipArea(display);
+  return {
+    marginHorizontal: BACK_GESTURE_INSET_DP,
+    marginTop: chip.y + chip.height + space.medium,
+    marginBottom: display.insets.bottom + space.wide,
+    borderColor: palette.hairline,
+  };
+}
 
 /** Passes touches on first, so that drawing never delays a report, and then says where the fingers are. */
 function watched(sink: TouchSink, onFingers: (fingers: Finger[]) => void): TouchSink {
@@ -63,7 +77,11 @@ export function TouchpadMode(): ReactNode {
 
   return (
     <TouchSurface sink={sink} style={styles.pad}>
-      <View role="region" aria-label={t('modes.name.touchpad')} style={[styles.rim, display.round && styles.round]} />
+      <View
+        role="region"
+        aria-label={t('modes.name.touchpad')}
+        style={[styles.rim, display.round && styles.round, display.phone && getPhoneRimMargins(display)]}
+      />
       {touched ? null : (
         <Fading afterMs={HINT_MS} style={styles.hints}>
           {HINTS.map((hint) => (

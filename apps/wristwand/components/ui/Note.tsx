@@ -12,7 +12,7 @@ type NoteProps = LabelProps & {
 /** A sentence or two on a page. */
 export function Note({ announce = false, kind = 'caption', tone = 'muted', ...rest }: NoteProps): ReactNode {
   return (
-    <View style={styles.note} {...(announce && { role: 'alert', 'aria-live': 'polite' })}>
+    <View style={styles.note} {...(announce && { role: 'alert', 'aria-live': 'polite', collapsable: false })}>
       <Label kind={kind} tone={tone} {...rest} />
     </View>
   );

@@ -16,7 +16,7 @@ type PageProps = {
 function getPadding({ phone, round, width, insets }: Display, top: number, bottom?: number): ViewStyle {
   if (phone) {
     const side = space.large + Math.max(insets.left, insets.right);
-    return { gap: space.small, paddingHorizontal: side, paddingTop: insets.top, paddingBottom: insets.bottom + space.wide };
+    return { gap: space.small, paddingHorizontal: side, paddingBottom: insets.bottom + space.wide };
   }
   if (!round)
     return { gap: space.tight, paddingHorizontal: space.small, paddingTop: (width * top) / 2, paddingBottom: space.large };
@@ -29,7 +29,11 @@ export function Page({ children, top = 0.08, bottom }: PageProps): ReactNode {
   const display = useDisplay();
 
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={display.phone} style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={display.phone}
+      style={[styles.page, display.phone && { paddingTop: display.insets.top }]}
+    >
       <ScrollView
         {...useCrownScroll()}
         keyboardShouldPersistTaps="handled"

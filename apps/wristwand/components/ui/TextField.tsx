@@ -24,5 +24,5 @@ export function TextField({ label, style, ...rest }: TextFieldProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  field: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  field: { padding: 0 },
 });
