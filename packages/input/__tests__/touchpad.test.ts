@@ -98,3 +98,25 @@ test('a hold ticks, and its drag presses before it moves', () => {
 test('a tap on the chip opens the menu and sends nothing', () => {
   expect(play((f) => f.tap(96, 20))).toMatchObject({ events: ['menuTapped'], reports: [] });
 });
+
+test.each([
+  { dpPerSecond: 7, expectedButtons: [1, 0] },
+  { dpPerSecond: 9, expectedButtons: [] },
+  { dpPerSecond: 19, expectedButtons: [] },
+])(
+  'constant movement at $dpPerSecond dp/s sends the button sequence $expectedButtons',
+  ({ dpPerSecond, expectedButtons }) => {
+    const { host } = play((fingers) => {
+      fingers.down(50, 80);
+      for (let elapsedMs = 10; elapsedMs <= 2000; elapsedMs += 10)
+        fingers.wait(10).move(50 + (dpPerSecond * elapsedMs) / 1000, 80);
+      fingers.up();
+    });
+    expect(host.buttons).toEqual(expectedButtons);
+  },
+);
+
+test.each([100, 300])('a single 6 dp slip at %i ms does not cancel a hold', (slipTimeMs) => {
+  const { events } = play((fingers) => fingers.down(50, 80).wait(slipTimeMs).move(56, 80).wait(500).up());
+  expect(events).toEqual(['held']);
+});

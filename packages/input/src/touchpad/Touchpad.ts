@@ -9,6 +9,8 @@ const COUNTS_PER_DP = 1.5;
 const HOLD_MS = 500;
 /** A resting finger wobbles by less than this, and a wobble must not turn a hold into a click. */
 const DRAG_SLOP_DP = 3;
+/** A touch that keeps moving away from its start at this speed is a slow swipe, not a hold. */
+const MIN_SWIPE_DP_PER_MS = 8 / 1000;
 
 type State =
   | 'idle'
@@ -153,10 +155,17 @@ export class Touchpad implements TouchSink {
     const untilHeld = this.enteredAt + HOLD_MS - this.options.clock.now();
     this.enter('resting');
     this.follow(contact);
-    this.timer.set(untilHeld, () => {
-      this.enter('held');
-      this.options.onEvent('held');
-    });
+    const tapTimeoutDistance = distanceBetween(contact.start, contact.at);
+    this.timer.set(untilHeld, () => this.handleHoldTimeout(contact, tapTimeoutDistance));
+  }
+
+  /** Both intervals must show movement, so that one slip of a stationary finger does not cancel the hold. */
+  private handleHoldTimeout(contact: Contact, tapTimeoutDistance: number): void {
+    const initialSpeed = tapTimeoutDistance / TAP_MAX_MS;
+    const laterSpeed = (distanceBetween(contact.start, contact.at) - tapTimeoutDistance) / (HOLD_MS - TAP_MAX_MS);
+    if (Math.min(initialSpeed, laterSpeed) >= MIN_SWIPE_DP_PER_MS) return this.enter('moving');
+    this.enter('held');
+    this.options.onEvent('held');
   }
 
   private follow(contact: Contact): void {
