@@ -38,6 +38,12 @@ const CASES: [string, Gesture, string][] = [
     (f) => f.down(20, 100).move(100, 100).wait(2000).move(130, 100).up(),
     'left -',
   ],
+  ['3.9 dp past the border keeps the key pressed', (f) => f.down(150, 100).move(136.1, 100).move(150, 100).up(), 'right -'],
+  [
+    '4.1 dp past the border releases the key',
+    (f) => f.down(150, 100).move(135.9, 100).move(150, 100).up(),
+    'right - right -',
+  ],
   ['two fingers hold two arrows', (f) => f.down(100, 20).down(180, 100, 1).up(0).up(1), 'up up+right right -'],
   ['a cancelled touch lets go', (f) => f.down(100, 20).cancel().move(180, 100), 'up -'],
   ['one tap in the centre is nothing', (f) => f.tap(100, 100), ''],

@@ -2,7 +2,7 @@ import { KEY, type Clock, type HidSender } from '@wristwand/hid';
 
 import type { Finger, ScreenSize, TouchSink } from '../touch';
 import { CentreGestures, type CentreEvent, type CentreKey } from './CentreGestures';
-import { arrowsOf, sameZone, zoneAt, type Zone } from './zones';
+import { arrowsOf, getZoneAfterMove, sameZone, zoneAt, type Zone } from './zones';
 
 export type CursorKeysEvent = CentreEvent | { type: 'zones'; lit: readonly Zone[]; pressed: boolean };
 
@@ -43,7 +43,7 @@ export class CursorKeys implements TouchSink {
   move(finger: Finger): void {
     const before = this.edgeFingers.get(finger.id);
     if (!before) return this.centre.move(finger);
-    const zone = zoneAt(finger, this.size);
+    const zone = getZoneAfterMove(before, finger, this.size);
     if (!sameZone(zone, before)) this.place(finger, zone);
   }
 
