@@ -4,7 +4,7 @@ import { KeyChannel } from './KeyChannel';
 import { MouseChannel } from './MouseChannel';
 import type { Rate } from './RateLimit';
 import { consumerReport, keyboardReport, TAP_MS, type Transport } from './reports';
-import { BUTTON, MODIFIER } from './usages';
+import { BUTTON, MEDIA_KEY, MODIFIER } from './usages';
 
 export type HeldInput = {
   /** The Hold toggle, which keeps the left button down whatever else presses or lifts it. */
@@ -115,7 +115,10 @@ export class HidSender {
     if (this.isOpen) this.keyboard.tap(usage, downMs);
   }
 
+  /** A volume step cancels a queued step in the opposite direction, so that a reversal is not delayed. */
   tapMediaKey(usage: number): void {
+    if (usage === MEDIA_KEY.volumeUp && this.media.cancelQueuedTap(MEDIA_KEY.volumeDown)) return;
+    if (usage === MEDIA_KEY.volumeDown && this.media.cancelQueuedTap(MEDIA_KEY.volumeUp)) return;
     if (this.isOpen) this.media.tap(usage);
   }
 

@@ -45,6 +45,13 @@ export class KeyChannel {
     if (!this.tapTimer.pending) this.pressNext();
   }
 
+  /** Removes one queued tap of `usage`, and returns whether there was one. */
+  cancelQueuedTap(usage: number): boolean {
+    const index = this.waiting.findIndex((tap) => tap.usage === usage);
+    if (index !== -1) this.waiting.splice(index, 1);
+    return index !== -1;
+  }
+
   /** Drops waiting taps and lifts every key in this tick. With `restate`, says so even if none was down. */
   release(restate: boolean): void {
     this.tapTimer.clear();

@@ -5,5 +5,5 @@ export { RATE, type Rate } from './RateLimit';
 export { MAX_STEP, TAP_MS, type Transport } from './reports';
 export { BUTTON, KEY, LED, MEDIA_KEY } from './usages';
 export { charactersOf, plainText } from './text/characters';
-export { Typist, type TypingProgress } from './text/Typist';
+export { Typist } from './text/Typist';
 export { canType } from './text/usLayout';
