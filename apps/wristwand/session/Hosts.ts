@@ -18,12 +18,18 @@ export function listHosts(bonded: readonly BondedHost[], records: readonly Host[
 
 /** Keeps the list of bonded hosts current, and our record of each. */
 export class Hosts {
+  /** The host that the user must finish forgetting in the system's settings. */
+  private pendingForgetAddress: string | null = null;
+
   constructor(
     private readonly hid: HidDevice,
     private readonly stores: Stores,
     private readonly link: Link,
   ) {
-    hid.on('bondChanged', () => this.refresh());
+    hid.on('bondChanged', ({ address, bonded }) => {
+      if (!bonded && address === this.pendingForgetAddress) this.deleteRecord(address);
+      this.refresh();
+    });
     link.events.on('paired', ({ address }) => this.update(address, { lastMode: 'air' }));
     stores.connection.subscribe((now, before) => {
       // Both ends of a connection count as use: after an hour's talk the laptop was used just now.
@@ -64,9 +70,18 @@ export class Hosts {
 
   async forget(address: string): Promise<void> {
     if (this.stores.connection.getState().hostAddress === address) this.link.disconnect();
-    if (!(await this.hid.forget(address))) return this.stores.notice.setState({ notice: 'forgetInSettings' });
+    if (await this.hid.forget(address)) {
+      this.deleteRecord(address);
+      this.refresh();
+    } else {
+      this.pendingForgetAddress = address;
+      this.stores.notice.setState({ notice: 'forgetInSettings' });
+    }
+  }
+
+  private deleteRecord(address: string): void {
+    if (address === this.pendingForgetAddress) this.pendingForgetAddress = null;
     this.stores.saved.setState({ hosts: this.othersThan(address) });
-    this.refresh();
   }
 
   private othersThan(address: string): Host[] {

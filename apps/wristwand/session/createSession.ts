@@ -38,9 +38,9 @@ export function createSession(platform: Platform): Session {
   const controls = new Controls(platform, stores, sender);
 
   followLink(stores, link, hosts, controls);
-  followPresence(platform, stores, link, controls);
+  followPresence(platform, stores, link, controls, wakefulness);
   applySettings(hardware, stores, sender, controls);
-  routeHardware(hardware, stores.control, controls);
+  routeHardware(hardware, stores, controls);
   runService(platform, stores, link);
   void runSensors(platform, stores, controls.air);
 

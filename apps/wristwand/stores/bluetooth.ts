@@ -5,7 +5,7 @@ import type { BondedHost } from '@/platform/hid/HidDevice';
 /** What stands between the user and the device list. */
 export type GateStatus = 'checking' | 'needsPermission' | 'radioOff' | 'unsupported' | 'busy' | 'open';
 
-export type BluetoothState = { gate: GateStatus; radioOn: boolean; bonded: BondedHost[] };
+type BluetoothState = { gate: GateStatus; radioOn: boolean; bonded: BondedHost[] };
 
 export type BluetoothStore = StoreApi<BluetoothState>;
 

@@ -4,7 +4,7 @@ import type { SpeechFailure } from '@/platform/speech/Speech';
 
 export const MAX_TEXT_LENGTH = 500;
 
-export type DraftActivity =
+type DraftActivity =
   { kind: 'idle' } | { kind: 'listening'; heard: string } | { kind: 'sending'; done: number; total: number };
 
 /** How the last dictation or send ended, where there is something to say. */
@@ -12,7 +12,7 @@ export type DraftResult =
   { kind: 'sent' | 'stopped'; typed: number; skipped: number } | { kind: 'notHeard'; reason: SpeechFailure };
 
 /** The text waiting to be sent. It lives in memory only: it may be a password. */
-export type DraftState = { text: string; activity: DraftActivity; result: DraftResult | null; capsLock: boolean };
+type DraftState = { text: string; activity: DraftActivity; result: DraftResult | null; capsLock: boolean };
 
 export type DraftStore = StoreApi<DraftState>;
 

@@ -10,10 +10,13 @@ export function tidyName(name: string): string {
   return name.replace(/\s+/g, ' ').trim();
 }
 
+/** Matches a name that consists only of whitespace and zero-width characters. */
+const BLANK_NAME = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
+
 export type NameProblem = 'empty' | 'tooLong';
 
 export function nameProblem(name: string): NameProblem | null {
-  if (name === '') return 'empty';
+  if (BLANK_NAME.test(name)) return 'empty';
   return charactersOf(name).length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { MODES } from '@/stores/control';
 import { changeSettings } from '@/stores/saved';
 
-import { anythingHeld, fingersOn, keyboardReports, mediaReports, startConnectedSession, totalMovement } from './rig';
+import { anythingHeld, fingersOn, keyboardReports, mediaReports, startConnectedSession, totalMovement, TV } from './rig';
 
 describe('hardware keys', () => {
   test.each([
@@ -124,4 +124,36 @@ test('random touches, cancels, palms and mode changes never leave anything held'
     }),
     { numRuns: 300 },
   );
+});
+
+test('reversing the crown cancels queued volume steps', async () => {
+  const { platform, clock } = await startConnectedSession({ mode: 'keys' });
+  platform.hardware.emit('crown', { detents: 10 });
+  platform.hardware.emit('crown', { detents: -8 });
+  clock.advance(2000);
+  expect(mediaReports(platform.hid.reports).map(({ usage }) => usage)).toEqual([0xe9, 0, 0xe9, 0]);
+});
+
+test('connecting to a different host turns Slides off', async () => {
+  const { session, clock } = await startConnectedSession();
+  session.controls.toggle('slides');
+  session.link.connect(TV);
+  clock.advance(1000);
+  expect(session.stores.control.getState()).toMatchObject({ active: true, slides: false });
+});
+
+test('a lost connection stops dictation', async () => {
+  const { platform, session, clock } = await startConnectedSession({ mode: 'keyboard' });
+  void session.controls.composer.speak();
+  platform.hid.dropLink();
+  clock.advance(0);
+  expect(platform.speech.listening).toBe(false);
+});
+
+test('Back during a reconnection leaves the controls without changing the mode', async () => {
+  const { platform, session, clock } = await startConnectedSession({ mode: 'keys' });
+  platform.hid.dropLink();
+  clock.advance(0);
+  platform.hardware.emit('key', { key: 'back' });
+  expect(session.stores.control.getState()).toMatchObject({ active: false, mode: 'keys' });
 });

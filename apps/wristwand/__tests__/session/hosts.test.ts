@@ -21,6 +21,7 @@ test.each([
   ['🇳🇿'.repeat(32), null, '🇳🇿'.repeat(32)],
   ['x'.repeat(33), 'tooLong', 'Laptop'],
   [' \t', 'empty', 'Laptop'],
+  ['\u200b \u200e', 'empty', 'Laptop'],
 ])('renaming to %j', async (typed, problem, shown) => {
   const { hosts, stores } = await launch();
   expect([hosts.rename(LAPTOP, typed), namesIn(stores)[0]]).toEqual([problem, shown]);
@@ -54,6 +55,15 @@ test('a bond that only the system can remove is reported, and keeps its name', a
   hosts.rename(LAPTOP, 'Desk');
   await hosts.forget(LAPTOP);
   expect([stores.notice.getState().notice, namesIn(stores)]).toEqual(['forgetInSettings', ['Desk', 'TV']]);
+});
+
+test('Forget deletes the record once the system has removed the bond', async () => {
+  const { hosts, hid, pass } = await launch((platform) => (platform.hid.letsAppForget = false));
+  hosts.rename(LAPTOP, 'Desk');
+  await hosts.forget(LAPTOP);
+  hid.emit('bondChanged', { address: LAPTOP, bonded: false });
+  await pass();
+  expect(hosts.recordOf(LAPTOP)).toBeUndefined();
 });
 
 test.each([

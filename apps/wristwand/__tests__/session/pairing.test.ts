@@ -1,4 +1,4 @@
-import { LAPTOP, launch } from './rig';
+import { LAPTOP, launch, TV } from './rig';
 
 async function advertising({ letsAppAnswerPairing = true } = {}) {
   const app = await launch(({ hid }) => {
@@ -96,6 +96,29 @@ test("cancelling during the system's prompt stays cancelled", async () => {
   link.disconnect();
   await started;
   expect(state().status).toBe('idle');
+});
+
+test('a request from a second host does not replace the displayed request', async () => {
+  const { ask, hid, pass, state } = await advertising();
+  await ask();
+  hid.requestPairing(TV, '999999');
+  await pass();
+  expect(state().request).toMatchObject({ address: LAPTOP, passkey: '004217' });
+});
+
+test('advertising continues for 120 s with the screen off', async () => {
+  const { lifecycle, pass, state } = await advertising();
+  lifecycle.become('screenOff');
+  await pass(119_999);
+  expect(state().status).toBe('advertising');
+});
+
+test('turning Bluetooth off replaces a pairing timeout error', async () => {
+  const { hid, pass, state } = await advertising();
+  await pass(120_000);
+  hid.switchRadio(false);
+  await pass();
+  expect(state().error).toBe('bluetoothOff');
 });
 
 describe('a newly paired host that is unreachable', () => {

@@ -92,3 +92,10 @@ test('the screen is kept awake until ten minutes after the last input, and again
   hardware.emit('crown', { detents: 1 });
   expect(lifecycle.screenKeptAwake).toBe(true);
 });
+
+test('a screen timeout after ten idle minutes in Touchpad is not treated as a palm', async () => {
+  const { platform, session, clock } = await startConnectedSession({ mode: 'touchpad' });
+  clock.advance(615_000);
+  platform.lifecycle.become('screenOff');
+  expect(session.stores.control.getState().mode).toBe('touchpad');
+});

@@ -97,3 +97,8 @@ test('quick changes are saved one at a time, and the last one stands', async () 
   expect((await reopen(disk)).settings).toEqual({ ...DEFAULTS, stabilize: true, diagonalKeys: true, reducedRate: true });
   expect(stores.notice.getState().notice).toBe(null);
 });
+
+test('a file with a byte order mark is read', async () => {
+  const { stores } = await launch(({ files }) => files.disk.set(SAVED_FILE, `\ufeff${JSON.stringify(FORMAT_1)}`));
+  expect(stores.saved.getState().hosts).toEqual(FORMAT_1.hosts);
+});

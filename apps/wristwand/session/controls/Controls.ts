@@ -41,11 +41,12 @@ export class Controls {
     this.composer = new Composer(platform, stores, sender);
   }
 
-  /** Ends every gesture and the typing, and lifts whatever is down on the host. */
+  /** Cancels gestures, typing and dictation, and releases every button and key on the host. */
   releaseAll(): void {
     this.sender.releaseAll();
     this.cancelTouches();
     this.composer.stopSending();
+    this.composer.cancelSpeaking({ keepWords: true });
   }
 
   cancelTouches(): void {
@@ -107,7 +108,6 @@ export class Controls {
 
   private change(state: Partial<ControlState>): void {
     this.releaseAll();
-    this.composer.cancelSpeaking({ keepWords: true });
     this.store.setState(state);
   }
 

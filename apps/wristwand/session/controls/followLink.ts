@@ -5,7 +5,10 @@ import type { Stores } from '@/stores';
 
 /** Opens the controls in a host's last mode when it connects, and closes them when its link is over. */
 export function followLink({ connection, control }: Stores, link: Link, hosts: Hosts, controls: Controls): void {
+  let previousAddress: string | null = null;
   link.events.on('connected', ({ address, again }) => {
+    if (address !== previousAddress) control.setState({ slides: false });
+    previousAddress = address;
     if (!again) controls.enter(hosts.recordOf(address)?.lastMode ?? 'air');
   });
 

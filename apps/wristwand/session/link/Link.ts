@@ -4,7 +4,7 @@ import { createEmitter } from '@/platform/events';
 import type { HidDevice, PairingRequest } from '@/platform/hid/HidDevice';
 import type { Platform } from '@/platform/Platform';
 import { Line } from '@/session/link/Line';
-import { IDLE_CONNECTION, isLinkInUse, isPairing } from '@/stores/connection';
+import { IDLE_CONNECTION, isLinkInUse, isPairing, isPairingError } from '@/stores/connection';
 import type { ConnectionError, ConnectionState, ConnectionStore } from '@/stores/connection';
 
 export const ADVERTISING_MS = 120_000;
@@ -154,7 +154,7 @@ export class Link {
   }
 
   private radioChanged(on: boolean): void {
-    if (!on && isLinkInUse(this.state)) this.fail('bluetoothOff');
+    if (!on && (isLinkInUse(this.state) || isPairingError(this.state.error))) this.fail('bluetoothOff');
     else if (on && this.state.error === 'bluetoothOff') this.enter({ status: 'idle' });
   }
 
@@ -167,6 +167,8 @@ export class Link {
   private pairingRequested(asked: PairingRequest): void {
     this.rejected.delete(asked.address);
     if (!isPairing(this.state)) return;
+    // A second host must not replace the passkey that the user is comparing.
+    if (this.state.request && this.state.request.address !== asked.address) return;
     const { advertisingEndsAt } = this.state;
     const request = { ...asked, answer: 'none' } as const;
     this.enter({ status: 'pairing', advertisingEndsAt, request }, PAIRING_TIMEOUT_MS, () => this.advertise());

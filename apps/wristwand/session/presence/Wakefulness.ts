@@ -10,6 +10,8 @@ const IDLE_MS = 10 * 60_000;
 
 /** Keeps the device awake while it is in use: to the system, a moving arm isn't activity. */
 export class Wakefulness {
+  /** Whether the idle timeout had expired when the app was last shown, so that the system could turn the screen off. */
+  isScreenTimeoutAllowed = false;
   private keeping: 'screen' | 'processor' | null = null;
   private lastInputAt = 0;
   private idle = false;
@@ -46,6 +48,7 @@ export class Wakefulness {
     const { clock, lifecycle } = this.platform;
     const untilIdle = this.lastInputAt + IDLE_MS - clock.now();
     this.idle = untilIdle < 1;
+    if (lifecycle.presence() === 'shown') this.isScreenTimeoutAllowed = this.idle;
     const keeping = this.idle ? null : this.needed();
     if (!keeping) this.timer.clear();
     else if (!this.timer.pending) this.timer.set(untilIdle, this.update);

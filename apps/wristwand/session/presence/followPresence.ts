@@ -3,7 +3,9 @@ import { Timer } from '@wristwand/hid';
 import type { Platform } from '@/platform/Platform';
 import type { Controls } from '@/session/controls/Controls';
 import type { Link } from '@/session/link/Link';
+import type { Wakefulness } from '@/session/presence/Wakefulness';
 import type { Stores } from '@/stores';
+import { isPairing } from '@/stores/connection';
 
 /** A watch turns its screen off whenever the arm drops, and that shouldn't cost the link. */
 const SCREEN_OFF_GRACE_MS = 60_000;
@@ -14,6 +16,7 @@ export function followPresence(
   stores: Stores,
   link: Link,
   controls: Controls,
+  wakefulness: Wakefulness,
 ): void {
   const grace = new Timer(clock);
   let wasShown = lifecycle.presence() === 'shown';
@@ -23,9 +26,16 @@ export function followPresence(
     if (stores.connection.getState().status !== 'failed') link.disconnect();
   };
 
+  // Pairing has its own timeout, and the user's arm is normally down while they operate the host.
+  const handleScreenOffTimeout = (): void => {
+    if (isPairing(stores.connection.getState())) grace.set(SCREEN_OFF_GRACE_MS, handleScreenOffTimeout);
+    else closeLink();
+  };
+
   lifecycle.on('presenceChanged', ({ presence }) => {
     const { active, mode, panel } = stores.control.getState();
-    const palmed = wasShown && presence === 'screenOff' && hardware.formFactor !== 'phone';
+    const userTurnedScreenOff = wasShown && presence === 'screenOff' && !wakefulness.isScreenTimeoutAllowed;
+    const palmed = userTurnedScreenOff && hardware.formFactor !== 'phone';
     wasShown = presence === 'shown';
     grace.clear();
     if (presence === 'shown') return;
@@ -38,6 +48,6 @@ export function followPresence(
 
     if (stores.saved.getState().settings.stayConnectedMinimized) return;
     if (presence === 'minimised') closeLink();
-    else grace.set(SCREEN_OFF_GRACE_MS, closeLink);
+    else grace.set(SCREEN_OFF_GRACE_MS, handleScreenOffTimeout);
   });
 }

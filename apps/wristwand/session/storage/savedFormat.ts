@@ -38,7 +38,8 @@ export function parseSaved(text: string, defaults: Settings): SavedState {
     hosts: orElse(array(orElse(nullable(hostRecord), null)), []),
   });
 
-  const { settings, hosts } = file.mask(JSON.parse(text));
+  // `trim` also removes a byte order mark, which `JSON.parse` rejects.
+  const { settings, hosts } = file.mask(JSON.parse(text.trim()));
   const byAddress = new Map<string, Host>();
   for (const host of hosts) if (host) byAddress.set(host.address, host);
   return { settings, hosts: [...byAddress.values()] };
