@@ -6,14 +6,15 @@ body,
   overscroll-behavior: none;
 }
 
-/* A finger selects no text and shows no scrollbars. */
+/* A touch does not select text. */
 #root {
   display: flex;
   user-select: none;
 }
 
 * {
-  scrollbar-width: none;
+  scrollbar-width: thin;
+  scrollbar-color: #9a9ca3 transparent;
 }
 
 /* Like Android's font scale. react-native-web gives each field and each outermost Text a `dir`. */

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Rig } from '../../rig/Rig';
 import { addSecondFinger } from '../input/addSecondFinger';
+import { emulateAndroidTextFields } from '../input/emulateAndroidTextFields';
 import { scrollByDragging, turnCrownByWheel } from '../input/scrolling';
 import { steerArmByKeys } from '../input/steerArmByKeys';
 import { suppressGhostClicks } from '../input/suppressGhostClicks';
@@ -25,6 +26,7 @@ export function AppFrame({ rig, twoFingers }: AppFrameProps): ReactElement {
     addSecondFinger(frame, () => iframe.dataset.twoFingers === 'true');
     scrollByDragging(frame);
     suppressGhostClicks(frame);
+    emulateAndroidTextFields(frame);
     steerArmByKeys(frame, rig);
     if (rig.setup.getState().screen !== 'phone') turnCrownByWheel(frame.document.body, rig.turnCrown);
   }
