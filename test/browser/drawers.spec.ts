@@ -70,6 +70,17 @@ test.describe('round display', () => {
     expect(getButtonSequence(reports)).toEqual([BUTTON.middle, 0]);
   });
 
+  test('a double tap on a tool does not click the button underneath', async ({
+    app,
+    touch,
+    controlScreen,
+    captureReports,
+  }) => {
+    await controlScreen.openDrawer('bottom');
+    const reports = await captureReports(() => touch.doubleTap(app.button('Middle click')));
+    expect(getButtonSequence(reports)).toEqual([BUTTON.middle, 0]);
+  });
+
   test('a tap on the badge releases Hold', async ({ app, touch, controlScreen, computer }) => {
     await controlScreen.selectTool('Hold');
     await expect(computer.held).toHaveCount(1);

@@ -18,6 +18,20 @@ test('the host receives the normalised text that the draft displayed', async ({ 
   await expect(computer.search).toHaveValue(expectedText);
 });
 
+test('editing resumes at the end of the draft, and the Done key adds no newline', async ({
+  page,
+  app,
+  touch,
+  controlScreen,
+}) => {
+  await controlScreen.enterDraftText('cats');
+  await touch.tap(app.button('Type'));
+  await expect(app.getByRole('textbox')).toBeFocused();
+  await page.keyboard.type(' dogs\n');
+  await expect(app.getByRole('textbox')).toBeHidden();
+  await expect(app.getByText('cats dogs', { exact: true })).toBeVisible();
+});
+
 test('the draft is not written to storage', async ({ page, controlScreen }) => {
   await controlScreen.enterDraftText('secret');
   await controlScreen.selectMenuItem('Touchpad');
@@ -50,10 +64,17 @@ test.describe('after 6 characters of a draft are sent', () => {
 
   test('Stop followed by Send delivers each character once', async ({ app, computer, clock }) => {
     await app.button('Stop').click();
-    await clock.advance(100);
+    await clock.advance(400);
     await app.button('Send').click();
     await clock.advance(1000);
     await expect(computer.search).toHaveValue('first second');
+  });
+
+  test('a double tap on Stop does not press the button that replaces it', async ({ app, computer, clock }) => {
+    await app.button('Stop').dblclick({ position: { x: 24, y: 6 } });
+    await expect(app.button('Send')).toBeDisabled();
+    await clock.advance(1000);
+    await expect(computer.search).toHaveValue('first ');
   });
 
   test('a reconnection keeps the remainder in the draft and does not resume', async ({ app, computer, clock }) => {

@@ -6,3 +6,7 @@ export function useHosts(): ListedHost[] {
   const records = useSessionState('saved', (state) => state.hosts);
   return listHosts(bonded, records);
 }
+
+export function useHost(address: string | null): ListedHost | undefined {
+  return useHosts().find((host) => host.address === address);
+}

@@ -19,6 +19,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactNode
   const { phone } = useDisplay();
   const hosts = useHosts();
   const radioOn = useSessionState('bluetooth', (state) => state.radioOn);
+  // A refusal can also remove the bond, and with it the row that would display the error.
+  const refusedAddress = useSessionState('connection', ({ error, hostAddress }) =>
+    error === 'refused' ? hostAddress : null,
+  );
+  const isRefusedHostUnlisted = refusedAddress !== null && !hosts.some(({ address }) => address === refusedAddress);
 
   const links: ListRowProps[] = [
     { icon: 'settings', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
@@ -38,6 +43,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactNode
           <PillButton primary label={t('gate.turnOn')} onPress={platform.hid.requestRadioOn} />
         </>
       )}
+      {isRefusedHostUnlisted ? (
+        <Note announce tone="bad">
+          {t('link.error.refused')}
+        </Note>
+      ) : null}
       {hosts.map((host) => (
         <HostRow
           key={host.address}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { SubPage } from '@/components/ui/SubPage';
-import { useHosts } from '@/hooks/useHosts';
+import { useHost } from '@/hooks/useHosts';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { t } from '@/translations';
@@ -11,7 +11,7 @@ import { t } from '@/translations';
 export function HostScreen({ navigation, route }: ScreenProps<'Host'>): ReactNode {
   const { address } = route.params;
   const { hosts, link } = useSession();
-  const name = useHosts().find((host) => host.address === address)?.name;
+  const name = useHost(address)?.name;
   const connected = useSessionState(
     'connection',
     ({ status, hostAddress }) => status === 'connected' && hostAddress === address,

@@ -6,7 +6,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { SubPage } from '@/components/ui/SubPage';
 import { TextField } from '@/components/ui/TextField';
 import { corner, palette, space, TARGET } from '@/constants/theme';
-import { useHosts } from '@/hooks/useHosts';
+import { useHost } from '@/hooks/useHosts';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { t } from '@/translations';
@@ -15,7 +15,7 @@ import { MAX_NAME_LENGTH, type NameProblem } from '@/utils/hostNames';
 export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): ReactNode {
   const { address } = route.params;
   const { hosts } = useSession();
-  const current = useHosts().find((host) => host.address === address)?.name ?? '';
+  const current = useHost(address)?.name ?? '';
   const [typed, setTyped] = useState(current);
   const [problem, setProblem] = useState<NameProblem | null>(null);
 
@@ -32,7 +32,10 @@ export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): Reac
         defaultValue={current}
         selectTextOnFocus
         enterKeyHint="done"
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          setProblem(null);
+        }}
         // A keyboard can change the text and submit in one event batch, before `typed` is updated.
         onSubmitEditing={({ nativeEvent }) => saveName(nativeEvent.text)}
         style={styles.field}

@@ -74,12 +74,13 @@ async function visitSettingsStates({ openPreview, visitState, app, device }) {
   await visitState('save-failed', "Couldn't save");
 }
 
-async function visitAirMouseStates({ openPreview, visitState, app, touch, controlScreen, device }) {
+async function visitAirMouseStates({ openPreview, visitState, app, touch, controlScreen, device, clock }) {
   await openPreview('air');
   await visitState('air-mouse', 'Left');
   await controlScreen.openDrawer('top');
   await visitState('wear-drawer', 'Worn on');
   await device.press('back');
+  await clock.advance(1000);
   await controlScreen.selectTool('Dwell click');
   await controlScreen.selectTool('Hold');
   await visitState('holding', 'Holding');
@@ -134,6 +135,7 @@ async function visitKeyboardStates({ openPreview, visitState, app, controlScreen
   await clock.advance(700);
   await visitState('sending', 'Sending…');
   await app.button('Stop').click();
+  await clock.advance(1000);
   await visitState('stopped', '2 characters skipped');
   await app.button('Clear').click();
   await app.button('Speak').click();
@@ -141,10 +143,11 @@ async function visitKeyboardStates({ openPreview, visitState, app, controlScreen
   await clock.advance(2000);
   await visitState('listening', 'deep sea');
   await app.button('Cancel').click();
+  await clock.resume();
   await device.setVoice('microphoneDenied');
   await app.button('Speak').click();
   await computer.capsLock.click();
-  await clock.advance(0);
+  await clock.advance(1000);
   await visitState('microphone-denied', 'Caps Lock is on');
 }
 

@@ -2,14 +2,18 @@ import { expect } from '@playwright/test';
 
 import type { appOn } from './app';
 import type { Fingers } from './Fingers';
+import type { TestClock } from './TestClock';
 
 const DRAWER_SWIPE_DP = 60;
+/** The app ignores touches for this long after a drawer closes. */
+const DRAWER_LOCKOUT_MS = 250;
 
 /** Page object for the control screens. Every method uses touch input only. */
 export class ControlScreen {
   constructor(
     private readonly app: ReturnType<typeof appOn>,
     private readonly touch: Fingers,
+    private readonly clock: TestClock,
   ) {}
 
   async selectMenuItem(name: string) {
@@ -30,6 +34,7 @@ export class ControlScreen {
     await this.openDrawer('bottom');
     await this.touch.tap(toolButton);
     await expect(toolButton).toBeHidden();
+    await this.clock.advance(DRAWER_LOCKOUT_MS);
   }
 
   async enterDraftText(text: string) {

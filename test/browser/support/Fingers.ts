@@ -1,4 +1,4 @@
-import type { CDPSession, Locator } from '@playwright/test';
+import { expect, type CDPSession, type Locator } from '@playwright/test';
 
 import { centreOf, type Point } from './geometry';
 import type { TestClock } from './TestClock';
@@ -92,6 +92,7 @@ export class Fingers {
 
   private async pointOf(place: Place): Promise<Point> {
     if ('x' in place) return place;
+    await expect(place).toBeEnabled();
     // This also waits for the element to stop moving. The middle of a list is the only part that a circle never cuts.
     await place.scrollIntoViewIfNeeded();
     const box = await place.evaluate((element) => {

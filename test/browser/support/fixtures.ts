@@ -37,7 +37,7 @@ export const test = base.extend<Fixtures>({
   touch: async ({ page, context, clock }, provide) =>
     provide(new Fingers(await context.newCDPSession(page), page.locator(APP_FRAME), clock)),
 
-  controlScreen: ({ app, touch }, provide) => provide(new ControlScreen(app, touch)),
+  controlScreen: ({ app, touch, clock }, provide) => provide(new ControlScreen(app, touch, clock)),
 
   captureReports: ({ clock, computer }, provide) =>
     provide(async (action) => {

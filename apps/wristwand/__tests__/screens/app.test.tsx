@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { anythingHeld, totalMovement } from '../session/rig';
+import { anythingHeld, LAPTOP, totalMovement } from '../session/rig';
 import { renderApp } from './renderApp';
 
 function swingRight({ platform, clock }) {
@@ -47,4 +47,12 @@ test('where no browser opens the source link, About shows its address', async ()
     fireEvent.press(await screen.findByRole('button', { name }), { nativeEvent: {} });
   }
   expect(await screen.findByText(/example\.org\/wristwand/)).toBeOnTheScreen();
+});
+
+test('a refusal is displayed when it also removed the bond', async () => {
+  const { platform, clock } = await renderApp();
+  platform.hid.emit('refused', { address: LAPTOP });
+  await platform.hid.forget(LAPTOP);
+  await act(async () => clock.advance(0));
+  expect(await screen.findByText('Host refused. Remove pairing on the host and pair again.')).toBeOnTheScreen();
 });

@@ -7,21 +7,26 @@ import { ToolsDrawer } from '@/components/air/ToolsDrawer';
 import { WatchButtons } from '@/components/air/WatchButtons';
 import { WearDrawer } from '@/components/air/WearDrawer';
 import { chipArea, ModeChip } from '@/components/control/ModeChip';
+import { Covered } from '@/components/ui/Covered';
 import { Prompt } from '@/components/ui/Prompt';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { palette, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useRecentlyChanged } from '@/hooks/useRecentlyChanged';
 import { useSession, useSessionState } from '@/hooks/useSession';
 import { t } from '@/translations';
 import { placeAt } from '@/utils/placeAt';
 
 const TAB_WIDTH = 76;
+/** The second tap of a double tap on a drawer's button must not click the button underneath. */
+const DRAWER_LOCKOUT_MS = 250;
 
 export function AirMouseMode(): ReactNode {
   const { controls } = useSession();
   const display = useDisplay();
   const hasGyroscope = useSessionState('control', (state) => state.hasGyroscope);
-  const covered = useSessionState('control', ({ panel }) => panel !== null);
+  const isDrawerOpen = useSessionState('control', ({ panel }) => panel === 'wearDrawer' || panel === 'toolsDrawer');
+  const isDrawerMoving = useRecentlyChanged(isDrawerOpen, DRAWER_LOCKOUT_MS);
 
   if (!hasGyroscope) {
     const actions = [
@@ -38,7 +43,7 @@ export function AirMouseMode(): ReactNode {
 
   return (
     <>
-      <View collapsable={false} aria-hidden={covered} style={styles.fill}>
+      <Covered by={(isDrawerOpen || isDrawerMoving) && <View />}>
         <TouchSurface sink={background} style={styles.fill} />
         {display.phone ? <PhoneButtons /> : <WatchButtons />}
         <TouchSurface sink={background} style={placeAt(chipArea(display))}>
@@ -50,7 +55,7 @@ export function AirMouseMode(): ReactNode {
         >
           <DrawerTab />
         </TouchSurface>
-      </View>
+      </Covered>
       <WearDrawer />
       <ToolsDrawer />
     </>

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { Glyph } from '@/components/ui/Glyph';
 import { Note } from '@/components/ui/Note';
 import { PageBody } from '@/components/ui/PageBody';
-import { useHosts } from '@/hooks/useHosts';
+import { useHost } from '@/hooks/useHosts';
 import { useSessionState } from '@/hooks/useSession';
 import { t } from '@/translations';
 
 /** A phone has room above a panel's buttons to say which host they work. */
 export function PanelHeading(): ReactNode {
   const chosen = useSessionState('connection', ({ hostAddress }) => hostAddress);
-  const host = useHosts().find(({ address }) => address === chosen);
+  const host = useHost(chosen);
 
   return (
     <PageBody>

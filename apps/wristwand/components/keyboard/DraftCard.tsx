@@ -15,6 +15,11 @@ const CHARACTERS_PER_LINE = 16;
 const MAX_VISIBLE_LINES = 3;
 const LINE_HEIGHT = getLineHeight(typeScale.body.watch);
 
+function estimateVisibleLineCount(characters: readonly string[]): number {
+  if (characters.includes('\n')) return MAX_VISIBLE_LINES;
+  return Math.min(MAX_VISIBLE_LINES, Math.ceil(characters.length / CHARACTERS_PER_LINE));
+}
+
 type DraftCardProps = { characters: readonly string[]; editing: boolean; onEditing: (editing: boolean) => void };
 
 /** The text that will be sent, and what there is to say about it. Editing doesn't change its height, so no button moves. */
@@ -24,8 +29,7 @@ export function DraftCard({ characters, editing, onEditing }: DraftCardProps): R
     characters,
     useSessionState('draft', ({ result }) => result),
   );
-  const lineCount = Math.min(MAX_VISIBLE_LINES, Math.ceil(characters.length / CHARACTERS_PER_LINE));
-  const textStyle = [styles.text, { minHeight: lineCount * LINE_HEIGHT }];
+  const textStyle = [styles.text, { minHeight: estimateVisibleLineCount(characters) * LINE_HEIGHT }];
   const empty = !editing && characters.length === 0;
 
   return (

@@ -13,7 +13,9 @@ import { useSession, useSessionState } from '@/hooks/useSession';
 import { MAX_TEXT_LENGTH } from '@/stores/draft';
 import { t } from '@/translations';
 
-export function DraftPage(): ReactNode {
+type DraftPageProps = { disabled: boolean };
+
+export function DraftPage({ disabled }: DraftPageProps): ReactNode {
   const { controls, platform } = useSession();
   const { composer } = controls;
   const { phone } = useDisplay();
@@ -51,9 +53,9 @@ export function DraftPage(): ReactNode {
           onPress={() => composer.turnOffCapsLock()}
         />
       ) : null}
-      <ButtonRow buttons={main} />
-      <ButtonRow buttons={phone ? [clearButton, ...hostKeyButtons] : hostKeyButtons} column={60} />
-      {phone ? null : <ButtonRow buttons={[clearButton]} />}
+      <ButtonRow buttons={main} disabled={disabled} />
+      <ButtonRow buttons={phone ? [clearButton, ...hostKeyButtons] : hostKeyButtons} column={60} disabled={disabled} />
+      {phone ? null : <ButtonRow buttons={[clearButton]} disabled={disabled} />}
       {result?.kind === 'notHeard' && result.reason === 'microphoneDenied' ? (
         <PillButton label={t('common.openSettings')} onPress={platform.permissions.openAppSettings} />
       ) : null}

@@ -34,12 +34,7 @@ function marked(characters: readonly string[]): ReactNode[] {
 
 export function DraftText({ characters, onEdit, style }: DraftTextProps): ReactNode {
   return (
-    <ScrollView
-      nestedScrollEnabled
-      showsVerticalScrollIndicator={false}
-      style={style}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView nestedScrollEnabled persistentScrollbar style={style} contentContainerStyle={styles.content}>
       <Pressable accessible={false} tabIndex={-1} onPress={onEdit} style={styles.content}>
         <Label align="left">
           {marked(characters.slice(0, MAX_TEXT_LENGTH))}

@@ -11,16 +11,22 @@ type ButtonRowProps = {
   buttons: readonly RoundButtonProps[];
   /** The least width of each, on the smallest watch. A longer caption widens its own column. */
   column?: number;
+  disabled?: boolean;
 };
 
-export function ButtonRow({ buttons, column = TARGET }: ButtonRowProps): ReactNode {
+export function ButtonRow({ buttons, column = TARGET, disabled = false }: ButtonRowProps): ReactNode {
   const { phone, scale } = useDisplay();
   const minWidth = Math.max(column * scale, phone ? PHONE_COLUMN : 0);
 
   return (
     <View style={styles.row}>
       {buttons.map((button) => (
-        <RoundButton key={button.label} {...button} style={[{ minWidth }, button.style]} />
+        <RoundButton
+          key={button.label}
+          {...button}
+          disabled={disabled || button.disabled}
+          style={[{ minWidth }, button.style]}
+        />
       ))}
     </View>
   );
