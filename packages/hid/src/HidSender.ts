@@ -88,22 +88,24 @@ export class HidSender {
   }
 
   press(button: number): void {
-    this.setButtons(this.pressed | button, this.holdActive, 0);
+    this.setButtons(this.pressed | button, this.holdActive);
   }
 
   release(button: number): void {
-    this.setButtons(this.pressed & ~button, this.holdActive, 0);
+    this.setButtons(this.pressed & ~button, this.holdActive);
   }
 
   /** Later movement waits for the release, so a click never becomes a drag. */
   click(button: number): void {
-    const { pressed, holdActive } = this;
-    this.setButtons(pressed | button, holdActive, TAP_MS);
-    this.setButtons(pressed, holdActive, 0);
+    const { buttonsDown } = this;
+    if (!this.isOpen || (buttonsDown & button) !== 0) return;
+    // The held state ends as it began, so `onHeldChange` is not called.
+    this.mouse.setButtons(buttonsDown | button, TAP_MS);
+    this.mouse.setButtons(buttonsDown, 0);
   }
 
   setHold(active: boolean): void {
-    this.setButtons(this.pressed, active, 0);
+    this.setButtons(this.pressed, active);
   }
 
   /** Holds exactly these keys, and returns whether the radio has taken that state. */
@@ -131,14 +133,14 @@ export class HidSender {
     this.announce();
   }
 
-  private setButtons(pressed: number, holdActive: boolean, holdMs: number): void {
+  private setButtons(pressed: number, holdActive: boolean): void {
     if (!this.isOpen) return;
     this.pressed = pressed;
     this.holdActive = holdActive;
     const buttons = holdActive ? pressed | BUTTON.left : pressed;
     if (buttons !== this.buttonsDown) {
       this.buttonsDown = buttons;
-      this.mouse.setButtons(buttons, holdMs);
+      this.mouse.setButtons(buttons, 0);
     }
     this.announce();
   }
