@@ -54,6 +54,14 @@ test('a draft of 501 characters is rejected without truncation', async ({ app, c
   await expect(app.getByRole('textbox')).toHaveValue('a'.repeat(501));
 });
 
+test('a draft longer than the preview limit is rejected without truncation', async ({ app, controlScreen }) => {
+  const text = 'word '.repeat(4000);
+  await controlScreen.enterDraftText(text);
+  await expect(app.getByRole('alert')).toHaveText('Too long: the limit is 500 characters.');
+  await app.button('Type').click();
+  await expect(app.getByRole('textbox')).toHaveValue(text);
+});
+
 test.describe('after 6 characters of a draft are sent', () => {
   test.beforeEach(async ({ app, controlScreen, clock }) => {
     await controlScreen.enterDraftText('first second');

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SpeechFailure } from '@/platform/speech/Speech';
 
 export const MAX_TEXT_LENGTH = 500;
+/** A longer draft is kept in full, but only this many characters are counted and rendered. */
+export const MAX_PREVIEW_LENGTH = 2000;
 
 type DraftActivity =
   { kind: 'idle' } | { kind: 'listening'; heard: string } | { kind: 'sending'; done: number; total: number };

@@ -17,7 +17,7 @@ export type NameProblem = 'empty' | 'tooLong';
 
 export function nameProblem(name: string): NameProblem | null {
   if (BLANK_NAME.test(name)) return 'empty';
-  return charactersOf(name).length > MAX_NAME_LENGTH ? 'tooLong' : null;
+  return charactersOf(name, MAX_NAME_LENGTH + 1).length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
 /** A Bluetooth name can be missing, or 248 bytes long. The end of the address tells nameless hosts apart. */

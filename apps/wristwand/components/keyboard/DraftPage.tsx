@@ -10,7 +10,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useSession, useSessionState } from '@/hooks/useSession';
-import { MAX_TEXT_LENGTH } from '@/stores/draft';
+import { MAX_PREVIEW_LENGTH, MAX_TEXT_LENGTH } from '@/stores/draft';
 import { t } from '@/translations';
 
 type DraftPageProps = { disabled: boolean };
@@ -20,7 +20,7 @@ export function DraftPage({ disabled }: DraftPageProps): ReactNode {
   const { composer } = controls;
   const { phone } = useDisplay();
   const { text, capsLock, result } = useSessionState('draft', (state) => state);
-  const characters = useMemo(() => charactersOf(text), [text]);
+  const characters = useMemo(() => charactersOf(text, MAX_PREVIEW_LENGTH), [text]);
   const [editing, setEditing] = useState(false);
   const sendable = text !== '' && characters.length <= MAX_TEXT_LENGTH;
 

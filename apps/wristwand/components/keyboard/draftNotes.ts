@@ -1,7 +1,7 @@
 import { canType } from '@wristwand/hid';
 
 import type { Tone } from '@/constants/theme';
-import { MAX_TEXT_LENGTH, type DraftResult } from '@/stores/draft';
+import { MAX_PREVIEW_LENGTH, MAX_TEXT_LENGTH, type DraftResult } from '@/stores/draft';
 import { t } from '@/translations';
 
 /** The counter appears this close to the limit. */
@@ -24,6 +24,8 @@ export function draftNotes(characters: readonly string[], result: DraftResult | 
   const notes = result ? resultNotes(result) : [];
   const { length } = characters;
   const values = { length, max: MAX_TEXT_LENGTH, excess: length - MAX_TEXT_LENGTH };
+  if (length === MAX_PREVIEW_LENGTH)
+    return [...notes, { key: 'tooLong', text: t('keyboard.tooLongUncounted', values), tone: 'bad' }];
   if (values.excess > 0) notes.push({ key: 'tooLong', text: t('keyboard.tooLong', values), tone: 'bad' });
   if (!characters.every(canType)) notes.push({ key: 'willSkip', text: t('keyboard.willBeSkipped'), tone: 'bad' });
   if (values.excess >= -COUNTER_MARGIN) notes.push({ key: 'counter', text: t('keyboard.counter', values), tone: 'muted' });

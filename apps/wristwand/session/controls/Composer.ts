@@ -81,7 +81,7 @@ export class Composer {
   }
 
   send(): void {
-    const characters = charactersOf(this.draft.getState().text);
+    const characters = charactersOf(this.draft.getState().text, MAX_TEXT_LENGTH + 1);
     const total = characters.length;
     if (!this.idle || !this.sender.isOpen || total === 0 || total > MAX_TEXT_LENGTH) return;
     let shown = 0;

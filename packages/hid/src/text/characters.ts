@@ -1,4 +1,4 @@
-import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** What keyboards and dictation put in unasked, and what the user meant by it. Letters are never changed. */
 const PLAIN_FORMS: readonly (readonly [RegExp, string])[] = [
@@ -8,27 +8,22 @@ const PLAIN_FORMS: readonly (readonly [RegExp, string])[] = [
   [/[\u2010-\u2015\u2212]/g, '-'], // Hyphens, dashes and the minus sign
   [/…/g, '...'],
   [/[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g, ' '], // No-break, thin and wide spaces
-  [/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, ''], // Marks with no width, which the preview couldn't point at
+  [/[\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, ''], // Marks with no width, which the preview couldn't point at
 ];
-
-/** Two adjacent code units of this set are always separate characters. The upper bound limits the arguments to `push`. */
-const ASCII_RUN = /[\t\n -~]{16,4096}/g;
 
 export function plainText(text: string): string {
   return PLAIN_FORMS.reduce((result, [pattern, plain]) => result.replace(pattern, plain), text);
 }
 
-/** Splits text as a reader counts it: an emoji, a flag or a letter with its accent is one. Hermes has no Intl.Segmenter. */
-export function charactersOf(text: string): string[] {
+/**
+ * Returns the first `maxCount` grapheme clusters of `text`, so an emoji, a flag or an accented letter is one character.
+ * Hermes has no Intl.Segmenter.
+ */
+export function charactersOf(text: string, maxCount = Infinity): string[] {
   const characters: string[] = [];
-  let startIndex = 0;
-  // Grapheme segmentation is over ten times slower than `split`, which matters for a large paste.
-  for (const match of text.matchAll(ASCII_RUN)) {
-    const [run] = match;
-    // The first and last code units of a run can join their neighbours, so they are segmented with them.
-    for (const character of collectGraphemes(text.slice(startIndex, match.index + 1))) characters.push(character);
-    characters.push(...run.slice(1, -1).split(''));
-    startIndex = match.index + run.length - 1;
+  for (const character of splitGraphemes(text)) {
+    if (characters.length === maxCount) break;
+    characters.push(character);
   }
-  return characters.concat(collectGraphemes(text.slice(startIndex)));
+  return characters;
 }
