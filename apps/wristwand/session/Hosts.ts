@@ -2,7 +2,7 @@ import type { BondedHost, HidDevice, HostKind } from '@/platform/hid/HidDevice';
 import type { Link } from '@/session/link/Link';
 import type { Stores } from '@/stores';
 import type { Host } from '@/stores/saved';
-import { displayNameOf, nameProblem, tidyName, type NameProblem } from '@/utils/hostNames';
+import { displayNameOf, validateName, tidyName, type NameProblem } from '@/utils/hostNames';
 
 export type ListedHost = { address: string; name: string; kind: HostKind; lastConnectedAt: string | null };
 
@@ -63,7 +63,7 @@ export class Hosts {
   /** Returns what is wrong with the name, or null once it is saved. */
   rename(address: string, typed: string): NameProblem | null {
     const customName = tidyName(typed);
-    const problem = nameProblem(customName);
+    const problem = validateName(customName);
     if (!problem) this.update(address, { customName });
     return problem;
   }

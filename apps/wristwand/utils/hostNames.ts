@@ -1,4 +1,4 @@
-import { charactersOf } from '@wristwand/hid';
+import { splitCharacters } from '@wristwand/hid';
 
 import type { BondedHost } from '@/platform/hid/HidDevice';
 import { t } from '@/translations';
@@ -15,14 +15,14 @@ const BLANK_NAME = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
 
 export type NameProblem = 'empty' | 'tooLong';
 
-export function nameProblem(name: string): NameProblem | null {
+export function validateName(name: string): NameProblem | null {
   if (BLANK_NAME.test(name)) return 'empty';
-  return charactersOf(name, MAX_NAME_LENGTH + 1).length > MAX_NAME_LENGTH ? 'tooLong' : null;
+  return splitCharacters(name, MAX_NAME_LENGTH + 1).length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
 /** A Bluetooth name can be missing, or 248 bytes long. The end of the address tells nameless hosts apart. */
 export function displayNameOf({ name, address }: Pick<BondedHost, 'name' | 'address'>): string {
-  const characters = charactersOf(tidyName(name ?? ''));
+  const characters = splitCharacters(tidyName(name ?? ''));
   if (characters.length === 0) return t('devices.unnamed', { id: address.slice(-5) });
   return (characters.length > MAX_NAME_LENGTH ? [...characters.slice(0, MAX_NAME_LENGTH - 1), '…'] : characters).join('');
 }

@@ -1,7 +1,7 @@
-import { charactersOf, plainText } from '../src';
+import { splitCharacters, plainText } from '../src';
 
 test('segmentation stops after maxCount characters', () => {
-  expect(charactersOf('a🇳🇿e\u0301bc', 3)).toEqual(['a', '🇳🇿', 'e\u0301']);
+  expect(splitCharacters('a🇳🇿e\u0301bc', 3)).toEqual(['a', '🇳🇿', 'e\u0301']);
 });
 
 test.each([

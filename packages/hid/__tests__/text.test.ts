@@ -4,12 +4,12 @@ import { ManualClock } from '../../../test/standIns/ManualClock';
 import { openSender } from '../../../test/support/openSender';
 import { anythingHeld, keyboardReports } from '../../../test/support/readReports';
 import { typedText } from '../../../test/support/typedText';
-import { charactersOf, KEY, plainText, Typist } from '../src';
+import { splitCharacters, KEY, plainText, Typist } from '../src';
 
 function startTyping(text: string, rig = openSender()) {
   const typist = new Typist(rig.sender, rig.clock);
   const ends = [];
-  typist.start(charactersOf(text), { onProgress: () => {}, onEnd: (end) => ends.push({ ...end, at: rig.clock.now() }) });
+  typist.start(splitCharacters(text), { onProgress: () => {}, onEnd: (end) => ends.push({ ...end, at: rig.clock.now() }) });
   return { ...rig, typist, ends };
 }
 
@@ -117,7 +117,7 @@ describe('typing', () => {
     );
     fc.assert(
       fc.property(fc.string({ unit }), fc.nat(1500), (raw, stopAfter) => {
-        const characters = charactersOf(plainText(raw));
+        const characters = splitCharacters(plainText(raw));
         const { clock, reports, typist, ends } = startTyping(plainText(raw));
         clock.advance(stopAfter);
         typist.stop();

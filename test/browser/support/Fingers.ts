@@ -4,7 +4,7 @@ import { centreOf, type Point } from './geometry';
 import type { TestClock } from './TestClock';
 
 /** A point in the app's dp, or the middle of one of its elements. */
-export type Place = Point | Locator;
+export type TouchTarget = Point | Locator;
 
 type Stroke = { ms?: number; fingers?: 1 | 2 };
 
@@ -29,13 +29,13 @@ export class Fingers {
     return { x: across * width, y: down * height };
   }
 
-  async down(place: Place, id = 0) {
-    this.touching.set(id, await this.pointOf(place));
+  async down(target: TouchTarget, id = 0) {
+    this.touching.set(id, await this.resolvePoint(target));
     await this.send('touchStart', [...this.touching]);
   }
 
-  async move(place: Place, id = 0) {
-    this.touching.set(id, await this.pointOf(place));
+  async move(target: TouchTarget, id = 0) {
+    this.touching.set(id, await this.resolvePoint(target));
     await this.send('touchMove', [...this.touching]);
   }
 
@@ -52,12 +52,12 @@ export class Fingers {
   }
 
   /** Stays down for exactly `ms` of the app's time, so it is also a long press. */
-  async tap(place: Place, { ms = TAP_MS, fingers = 1 }: Stroke = {}) {
-    await this.stroke(place, fingers, () => this.clock.advance(ms));
+  async tap(target: TouchTarget, { ms = TAP_MS, fingers = 1 }: Stroke = {}) {
+    await this.stroke(target, fingers, () => this.clock.advance(ms));
   }
 
-  async doubleTap(place: Place, { gapMs = 100 } = {}) {
-    const point = await this.pointOf(place);
+  async doubleTap(target: TouchTarget, { gapMs = 100 } = {}) {
+    const point = await this.resolvePoint(target);
     await this.clock.holding(async () => {
       await this.tap(point);
       await this.clock.advance(gapMs);
@@ -66,8 +66,8 @@ export class Fingers {
   }
 
   /** Moves by `x` and `y` dp, evenly over exactly `ms` of the app's time. */
-  async swipe(place: Place, { x = 0, y = 0 }: Partial<Point>, { ms = SWIPE.ms, fingers = 1 }: Stroke = {}) {
-    await this.stroke(place, fingers, async () => {
+  async swipe(target: TouchTarget, { x = 0, y = 0 }: Partial<Point>, { ms = SWIPE.ms, fingers = 1 }: Stroke = {}) {
+    await this.stroke(target, fingers, async () => {
       const starts = [...this.touching];
       let elapsedMs = 0;
       for (let step = 1; step <= SWIPE.steps; step += 1) {
@@ -81,8 +81,8 @@ export class Fingers {
     });
   }
 
-  private async stroke(place: Place, fingers: number, whileDown: () => Promise<void>) {
-    const { x, y } = await this.pointOf(place);
+  private async stroke(target: TouchTarget, fingers: number, whileDown: () => Promise<void>) {
+    const { x, y } = await this.resolvePoint(target);
     await this.clock.holding(async () => {
       for (let id = 0; id < fingers; id += 1) await this.down({ x: x + (id - (fingers - 1) / 2) * SPREAD, y }, id);
       await whileDown();
@@ -90,12 +90,12 @@ export class Fingers {
     });
   }
 
-  private async pointOf(place: Place): Promise<Point> {
-    if ('x' in place) return place;
-    await expect(place).toBeEnabled();
+  private async resolvePoint(target: TouchTarget): Promise<Point> {
+    if ('x' in target) return target;
+    await expect(target).toBeEnabled();
     // This also waits for the element to stop moving. The middle of a list is the only part that a circle never cuts.
-    await place.scrollIntoViewIfNeeded();
-    const box = await place.evaluate((element) => {
+    await target.scrollIntoViewIfNeeded();
+    const box = await target.evaluate((element) => {
       element.scrollIntoView({ block: 'center' });
       return element.getBoundingClientRect().toJSON();
     });

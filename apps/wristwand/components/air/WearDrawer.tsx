@@ -17,7 +17,7 @@ export function WearDrawer(): ReactNode {
   const { phone } = useDisplay();
   const current = useSessionState('saved', ({ settings }) => settings.wearMode);
 
-  const choice = (wearMode: WearMode): RoundButtonProps => ({
+  const createWearModeButton = (wearMode: WearMode): RoundButtonProps => ({
     icon: wearMode === 'hand' ? 'hand' : 'watch',
     label: t(`air.wear.${wearMode}`),
     caption: phone ? undefined : t(`air.wear.${wearMode}`).replace(' ', '\n'),
@@ -35,7 +35,7 @@ export function WearDrawer(): ReactNode {
       <Label kind="title" role="heading">
         {t('air.wornOn')}
       </Label>
-      <ButtonRow column={50} buttons={LEFT_TO_RIGHT.map(choice)} />
+      <ButtonRow column={50} buttons={LEFT_TO_RIGHT.map(createWearModeButton)} />
     </Drawer>
   );
 }

@@ -17,7 +17,7 @@ export function ModeMenu(): ReactNode {
   const { phone, round } = useDisplay();
   const current = useSessionState('control', ({ mode }) => mode);
 
-  const choice = (mode: Mode): RoundButtonProps => ({
+  const createModeButton = (mode: Mode): RoundButtonProps => ({
     icon: mode,
     label: t(`modes.name.${mode}`),
     caption: t(phone ? `modes.name.${mode}` : `modes.short.${mode}`),
@@ -33,8 +33,14 @@ export function ModeMenu(): ReactNode {
     <Page top={0.15}>
       {phone ? <PanelHeading /> : null}
       <View style={phone ? styles.onPhone : styles.onWatch}>
-        <ButtonRow buttons={[choice('air'), { ...choice('touchpad'), style: round && styles.raised }, choice('keys')]} />
-        <ButtonRow buttons={[choice('keyboard'), { ...devices, style: round && styles.lowered }, media]} />
+        <ButtonRow
+          buttons={[
+            createModeButton('air'),
+            { ...createModeButton('touchpad'), style: round && styles.raised },
+            createModeButton('keys'),
+          ]}
+        />
+        <ButtonRow buttons={[createModeButton('keyboard'), { ...devices, style: round && styles.lowered }, media]} />
       </View>
       <PillButton label={t('common.close')} onPress={() => controls.showPanel(null)} />
     </Page>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { draftNotes } from '@/components/keyboard/draftNotes';
+import { getDraftNotes } from '@/components/keyboard/getDraftNotes';
 import { DraftField } from '@/components/keyboard/DraftField';
 import { DraftText } from '@/components/keyboard/DraftText';
 import { Note } from '@/components/ui/Note';
@@ -25,7 +25,7 @@ type DraftCardProps = { characters: readonly string[]; editing: boolean; onEditi
 /** The text that will be sent, and what there is to say about it. Editing doesn't change its height, so no button moves. */
 export function DraftCard({ characters, editing, onEditing }: DraftCardProps): ReactNode {
   const { phone, scale } = useDisplay();
-  const notes = draftNotes(
+  const notes = getDraftNotes(
     characters,
     useSessionState('draft', ({ result }) => result),
   );

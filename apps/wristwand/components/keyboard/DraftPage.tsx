@@ -1,4 +1,4 @@
-import { charactersOf } from '@wristwand/hid';
+import { splitCharacters } from '@wristwand/hid';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { ModeChip } from '@/components/control/ModeChip';
@@ -20,7 +20,7 @@ export function DraftPage({ disabled }: DraftPageProps): ReactNode {
   const { composer } = controls;
   const { phone } = useDisplay();
   const { text, capsLock, result } = useSessionState('draft', (state) => state);
-  const characters = useMemo(() => charactersOf(text, MAX_PREVIEW_LENGTH), [text]);
+  const characters = useMemo(() => splitCharacters(text, MAX_PREVIEW_LENGTH), [text]);
   const [editing, setEditing] = useState(false);
   const sendable = text !== '' && characters.length <= MAX_TEXT_LENGTH;
 

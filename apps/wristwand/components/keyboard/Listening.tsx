@@ -1,4 +1,4 @@
-import { charactersOf } from '@wristwand/hid';
+import { splitCharacters } from '@wristwand/hid';
 import type { ReactNode } from 'react';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -17,7 +17,7 @@ type ListeningProps = { heard: string };
 
 export function Listening({ heard }: ListeningProps): ReactNode {
   const { composer } = useSession().controls;
-  const newest = charactersOf(heard)
+  const newest = splitCharacters(heard)
     .slice(-SHOWN[useDisplay().phone ? 'phone' : 'watch'])
     .join('');
 

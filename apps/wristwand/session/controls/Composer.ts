@@ -1,4 +1,4 @@
-import { charactersOf, KEY, LED, plainText, Typist, type HidSender } from '@wristwand/hid';
+import { splitCharacters, KEY, LED, plainText, Typist, type HidSender } from '@wristwand/hid';
 
 import type { Platform } from '@/platform/Platform';
 import type { Dictation } from '@/platform/speech/Speech';
@@ -81,7 +81,7 @@ export class Composer {
   }
 
   send(): void {
-    const characters = charactersOf(this.draft.getState().text, MAX_TEXT_LENGTH + 1);
+    const characters = splitCharacters(this.draft.getState().text, MAX_TEXT_LENGTH + 1);
     const total = characters.length;
     if (!this.idle || !this.sender.isOpen || total === 0 || total > MAX_TEXT_LENGTH) return;
     let shown = 0;

@@ -42,13 +42,13 @@ export class Link {
     this.timer = new Timer(clock);
     this.line = new Line(hid, clock, {
       onUp: () => this.connected(),
-      onDown: () => this.callEnded(),
+      onDown: () => this.handleDisconnection(),
       onCaller: (address) => this.calledBy(address),
     });
     hid.on('refused', ({ address }) => this.isChosen(address) && this.fail('refused'));
-    hid.on('radioChanged', ({ on }) => this.radioChanged(on));
-    hid.on('pairingRequest', (request) => this.pairingRequested(request));
-    hid.on('bondChanged', ({ address, bonded }) => this.bondChanged(address, bonded));
+    hid.on('radioChanged', ({ on }) => this.handleRadioChange(on));
+    hid.on('pairingRequest', (request) => this.handlePairingRequest(request));
+    hid.on('bondChanged', ({ address, bonded }) => this.handleBondChange(address, bonded));
   }
 
   connect(address: string): void {
@@ -122,7 +122,7 @@ export class Link {
     if (hostAddress === null) return;
     this.enter({ status, hostAddress, attempt: status === 'reconnecting' ? attempt + 1 : 0 }, CONNECT_TIMEOUT_MS, () => {
       this.line.hangUp();
-      this.callEnded();
+      this.handleDisconnection();
     });
     this.line.call(hostAddress);
   }
@@ -140,7 +140,7 @@ export class Link {
     this.events.emit('connected', { address: hostAddress, again: status === 'reconnecting' });
   }
 
-  private callEnded(): void {
+  private handleDisconnection(): void {
     const { status, hostAddress, attempt } = this.state;
     this.sender.close();
     if (status === 'connecting') this.handleConnectFailure();
@@ -153,7 +153,7 @@ export class Link {
     this.enter({ status: 'connecting', hostAddress: this.state.hostAddress }, RECONNECT_GAP_MS, () => this.dial());
   }
 
-  private radioChanged(on: boolean): void {
+  private handleRadioChange(on: boolean): void {
     if (!on && (isLinkInUse(this.state) || isPairingError(this.state.error))) this.fail('bluetoothOff');
     else if (on && this.state.error === 'bluetoothOff') this.enter({ status: 'idle' });
   }
@@ -164,7 +164,7 @@ export class Link {
     this.enter({ status: 'advertising', advertisingEndsAt }, advertisingEndsAt - now, () => this.fail('pairingTimedOut'));
   }
 
-  private pairingRequested(asked: PairingRequest): void {
+  private handlePairingRequest(asked: PairingRequest): void {
     this.rejected.delete(asked.address);
     if (!isPairing(this.state)) return;
     // A second host must not replace the passkey that the user is comparing.
@@ -174,7 +174,7 @@ export class Link {
     this.enter({ status: 'pairing', advertisingEndsAt, request }, PAIRING_TIMEOUT_MS, () => this.advertise());
   }
 
-  private bondChanged(address: string, bonded: boolean): void {
+  private handleBondChange(address: string, bonded: boolean): void {
     if (!bonded) {
       if (this.state.request?.address === address) this.advertise();
     } else if (this.rejected.has(address)) {

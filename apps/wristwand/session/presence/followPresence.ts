@@ -35,13 +35,13 @@ export function followPresence(
   lifecycle.on('presenceChanged', ({ presence }) => {
     const { active, mode, panel } = stores.control.getState();
     const userTurnedScreenOff = wasShown && presence === 'screenOff' && !wakefulness.isScreenTimeoutAllowed;
-    const palmed = userTurnedScreenOff && hardware.formFactor !== 'phone';
+    const isPalmGesture = userTurnedScreenOff && hardware.formFactor !== 'phone';
     wasShown = presence === 'shown';
     grace.clear();
     if (presence === 'shown') return;
 
     controls.interrupt();
-    if (palmed && active && mode === 'touchpad' && panel === null) {
+    if (isPalmGesture && active && mode === 'touchpad' && panel === null) {
       controls.setMode('air');
       lifecycle.wakeScreen();
     }

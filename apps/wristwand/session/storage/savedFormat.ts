@@ -3,7 +3,7 @@ import { array, boolean, coerce, enums, nullable, object, pattern, refine, strin
 
 import { MODES } from '@/stores/control';
 import type { Host, SavedState, Settings } from '@/stores/saved';
-import { nameProblem } from '@/utils/hostNames';
+import { validateName } from '@/utils/hostNames';
 
 /** A change to the stored shapes raises this, and brings a migration from every earlier version. */
 const FORMAT_VERSION = 1;
@@ -13,7 +13,7 @@ function orElse<Value, Schema>(struct: Struct<Value, Schema>, fallback: NoInfer<
   return coerce(struct, unknown(), (value) => struct.validate(value, { coerce: true, mask: true })[1] ?? fallback);
 }
 
-const name = refine(string(), 'name', (text) => nameProblem(text) === null);
+const name = refine(string(), 'name', (text) => validateName(text) === null);
 const time = refine(string(), 'time', (text) => !Number.isNaN(Date.parse(text)));
 
 const hostRecord = object({

@@ -19,7 +19,7 @@ export function AppFrame({ rig, twoFingers }: AppFrameProps): ReactElement {
     root?.classList.toggle('large-text', largeText);
   }, [root, largeText]);
 
-  function equip({ currentTarget: iframe }: SyntheticEvent<HTMLIFrameElement>): void {
+  function installInputHandlers({ currentTarget: iframe }: SyntheticEvent<HTMLIFrameElement>): void {
     const frame = iframe.contentDocument?.defaultView;
     if (!frame) return;
     setRoot(frame.document.documentElement);
@@ -32,5 +32,5 @@ export function AppFrame({ rig, twoFingers }: AppFrameProps): ReactElement {
   }
 
   // oxlint-disable-next-line react/iframe-missing-sandbox -- It runs our own code, which shares objects with the page.
-  return <iframe title="Wristwand" src="/?app" data-two-fingers={twoFingers} onLoad={equip} />;
+  return <iframe title="Wristwand" src="/?app" data-two-fingers={twoFingers} onLoad={installInputHandlers} />;
 }

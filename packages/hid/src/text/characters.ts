@@ -19,7 +19,7 @@ export function plainText(text: string): string {
  * Returns the first `maxCount` grapheme clusters of `text`, so an emoji, a flag or an accented letter is one character.
  * Hermes has no Intl.Segmenter.
  */
-export function charactersOf(text: string, maxCount = Infinity): string[] {
+export function splitCharacters(text: string, maxCount = Infinity): string[] {
   const characters: string[] = [];
   for (const character of splitGraphemes(text)) {
     if (characters.length === maxCount) break;

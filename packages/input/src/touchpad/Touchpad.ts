@@ -65,7 +65,7 @@ export class Touchpad implements TouchSink {
     if (this.contacts.size === 1) {
       this.first = contact;
       this.enter('tapping');
-      this.timer.set(TAP_MAX_MS, () => this.rest(contact));
+      this.timer.set(TAP_MAX_MS, () => this.handleTapTimeout(contact));
     } else if (this.contacts.size === 2) {
       this.wheel.clear();
       this.enter(this.state === 'tapping' ? 'twoTapping' : 'scrolling');
@@ -151,7 +151,7 @@ export class Touchpad implements TouchSink {
     this.timer.clear();
   }
 
-  private rest(contact: Contact): void {
+  private handleTapTimeout(contact: Contact): void {
     const untilHeld = this.enteredAt + HOLD_MS - this.options.clock.now();
     this.enter('resting');
     this.follow(contact);

@@ -20,7 +20,7 @@ function resultNotes(result: DraftResult): DraftNote[] {
 }
 
 /** All that there is to say about a draft, in the order in which it is shown. */
-export function draftNotes(characters: readonly string[], result: DraftResult | null): DraftNote[] {
+export function getDraftNotes(characters: readonly string[], result: DraftResult | null): DraftNote[] {
   const notes = result ? resultNotes(result) : [];
   const { length } = characters;
   const values = { length, max: MAX_TEXT_LENGTH, excess: length - MAX_TEXT_LENGTH };
