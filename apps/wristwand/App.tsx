@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from '@/components/CrashGuard';
 import { palette } from '@/constants/theme';
-import { SessionContext } from '@/hooks/useSession';
+import { SessionContext } from '@/hooks/useAppSession';
 import { Navigator } from '@/navigation/Navigator';
 import type { Session } from '@/session/createSession';
 

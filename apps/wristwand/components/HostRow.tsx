@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { PillButton } from '@/components/ui/PillButton';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { ListedHost } from '@/session/Hosts';
 import { IDLE_CONNECTION } from '@/stores/connection';
 import { t } from '@/translations';
@@ -12,7 +12,7 @@ import { describeLastUse } from '@/utils/lastUsed';
 type HostRowProps = { host: ListedHost; disabled: boolean; onOptions: () => void };
 
 export function HostRow({ host: { address, name, kind, lastConnectedAt }, disabled, onOptions }: HostRowProps): ReactNode {
-  const { link, controls } = useSession();
+  const { link, controls } = useAppSession();
   const { status, error } = useSessionState('connection', (state) =>
     state.hostAddress === address ? state : IDLE_CONNECTION,
   );

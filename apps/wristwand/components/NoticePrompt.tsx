@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Prompt } from '@/components/ui/Prompt';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import type { Notice } from '@/stores/notice';
 import { t } from '@/translations';
 
 type NoticePromptProps = { notice: Notice };
 
 export function NoticePrompt({ notice }: NoticePromptProps): ReactNode {
-  const { stores, platform } = useSession();
+  const { stores, platform } = useAppSession();
   const dismiss = { label: t('common.ok'), onPress: () => stores.notice.setState({ notice: null }) };
   const openSettings = {
     label: t('common.openSettings'),

@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { Note } from '@/components/ui/Note';
 import { RingPage } from '@/components/ui/RingPage';
 import { useSecondsUntil } from '@/hooks/useSecondsUntil';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { ADVERTISING_MS } from '@/session/link/Link';
 import { t } from '@/translations';
 
 type PairingCountdownProps = { endsAt: number };
 
 export function PairingCountdown({ endsAt }: PairingCountdownProps): ReactNode {
-  const { platform, link } = useSession();
+  const { platform, link } = useAppSession();
   const [name] = useState(platform.hid.localName);
   const seconds = useSecondsUntil(endsAt);
 

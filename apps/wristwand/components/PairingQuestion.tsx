@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Note } from '@/components/ui/Note';
 import { Page } from '@/components/ui/Page';
 import { PageBody } from '@/components/ui/PageBody';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import type { ConnectionState } from '@/stores/connection';
 import { t } from '@/translations';
 import { displayNameOf } from '@/utils/hostNames';
@@ -15,7 +15,7 @@ import { displayNameOf } from '@/utils/hostNames';
 type PairingQuestionProps = { request: NonNullable<ConnectionState['request']> };
 
 export function PairingQuestion({ request }: PairingQuestionProps): ReactNode {
-  const { link } = useSession();
+  const { link } = useAppSession();
   const { passkey, answer } = request;
   const reject: RoundButtonProps = { icon: 'close', label: t('pairing.reject'), onPress: () => link.answerPairing(false) };
   const accept: RoundButtonProps = { icon: 'check', label: t('pairing.accept'), onPress: () => link.answerPairing(true) };
@@ -24,9 +24,9 @@ export function PairingQuestion({ request }: PairingQuestionProps): ReactNode {
     <Page top={0.15}>
       <PageBody>
         {passkey ? (
-          <Label kind="digits" accessibilityHint={t('pairing.passkey')}>
+          <StyledText kind="digits" accessibilityHint={t('pairing.passkey')}>
             {passkey}
-          </Label>
+          </StyledText>
         ) : (
           <Glyph name="bluetooth" tone="accent" size={24} />
         )}

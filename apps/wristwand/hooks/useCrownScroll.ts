@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import { useScreenEvent } from '@/hooks/useSession';
+import { useScreenEvent } from '@/hooks/useAppSession';
 
 const DP_PER_DETENT = 28;
 

@@ -1,4 +1,4 @@
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 import { listHosts, type ListedHost } from '@/session/Hosts';
 
 export function useHosts(): ListedHost[] {

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 
 /** Returns true for `durationMs` after each change of `value`. */
 export function useRecentlyChanged(value: string | boolean, durationMs: number): boolean {
-  const { clock } = useSession().platform;
+  const { clock } = useAppSession().platform;
   const [lastChange, setLastChange] = useState({ value, isRecent: false });
   if (lastChange.value !== value) setLastChange({ value, isRecent: true });
 

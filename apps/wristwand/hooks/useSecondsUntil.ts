@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 
 /** Counts down to a moment on the platform's clock. It reads the clock each time, so a pause can't make it run slow. */
 export function useSecondsUntil(deadline: number): number {
-  const { clock } = useSession().platform;
+  const { clock } = useAppSession().platform;
   const [reading, setReading] = useState(() => ({ now: clock.now() }));
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { NoticePrompt } from '@/components/NoticePrompt';
 import { Covered } from '@/components/ui/Covered';
 import { palette } from '@/constants/theme';
-import { useScreenEvent, useSession, useSessionState } from '@/hooks/useSession';
+import { useScreenEvent, useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { Routes } from '@/navigation/routes';
 import { AboutScreen } from '@/screens/AboutScreen';
 import { ControlScreen } from '@/screens/ControlScreen';
@@ -50,7 +50,7 @@ function useStage(): keyof typeof SCREENS {
 }
 
 export function Navigator(): ReactNode {
-  const { link, platform, stores } = useSession();
+  const { link, platform, stores } = useAppSession();
   const navigation = useNavigationContainerRef<Routes>();
   const stage = useStage();
   // A notice waits until the user leaves the controls: it mustn't land in the middle of a talk.

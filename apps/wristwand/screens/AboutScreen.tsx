@@ -5,11 +5,11 @@ import { Note } from '@/components/ui/Note';
 import { PageBody } from '@/components/ui/PageBody';
 import { PillButton } from '@/components/ui/PillButton';
 import { SubPage } from '@/components/ui/SubPage';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 export function AboutScreen(): ReactNode {
-  const { version, sourceUrl, openUrl } = useSession().platform.about;
+  const { version, sourceUrl, openUrl } = useAppSession().platform.about;
   const [hasBrowser, setHasBrowser] = useState(true);
 
   return (

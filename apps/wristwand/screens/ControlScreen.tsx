@@ -8,7 +8,7 @@ import { KeyboardMode } from '@/components/keyboard/KeyboardMode';
 import { CursorKeysMode } from '@/components/keys/CursorKeysMode';
 import { TouchpadMode } from '@/components/touchpad/TouchpadMode';
 import { Covered } from '@/components/ui/Covered';
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 import type { Mode } from '@/stores/control';
 
 const MODE_VIEWS: Record<Mode, ComponentType> = {

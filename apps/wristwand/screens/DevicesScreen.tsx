@@ -10,12 +10,12 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { PillButton } from '@/components/ui/PillButton';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useHosts } from '@/hooks/useHosts';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { t } from '@/translations';
 
 export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactNode {
-  const { link, platform } = useSession();
+  const { link, platform } = useAppSession();
   const { phone } = useDisplay();
   const hosts = useHosts();
   const radioOn = useSessionState('bluetooth', (state) => state.radioOn);

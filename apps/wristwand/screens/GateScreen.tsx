@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { Mark } from '@/components/Mark';
 import { Overlay } from '@/components/ui/Overlay';
 import { Prompt, type PromptProps } from '@/components/ui/Prompt';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 export function GateScreen(): ReactNode {
-  const { gate, platform } = useSession();
+  const { gate, platform } = useAppSession();
   const status = useSessionState('bluetooth', (state) => state.gate);
 
   if (status === 'checking' || status === 'open') {

@@ -4,13 +4,13 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { SubPage } from '@/components/ui/SubPage';
 import { useHost } from '@/hooks/useHosts';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { t } from '@/translations';
 
 export function HostScreen({ navigation, route }: ScreenProps<'Host'>): ReactNode {
   const { address } = route.params;
-  const { hosts, link } = useSession();
+  const { hosts, link } = useAppSession();
   const name = useHost(address)?.name;
   const connected = useSessionState(
     'connection',

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { PairingCountdown } from '@/components/PairingCountdown';
 import { PairingQuestion } from '@/components/PairingQuestion';
 import { Prompt } from '@/components/ui/Prompt';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { isPairingError } from '@/stores/connection';
 import { t } from '@/translations';
 
 export function PairingScreen(): ReactNode {
-  const { link } = useSession();
+  const { link } = useAppSession();
   const { error, request, advertisingEndsAt } = useSessionState('connection', (state) => state);
   const cancel = { label: t('common.cancel'), primary: false, onPress: () => link.disconnect() };
 

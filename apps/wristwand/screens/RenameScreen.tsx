@@ -7,14 +7,14 @@ import { SubPage } from '@/components/ui/SubPage';
 import { TextField } from '@/components/ui/TextField';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useHost } from '@/hooks/useHosts';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { t } from '@/translations';
 import { MAX_NAME_LENGTH, type NameProblem } from '@/utils/hostNames';
 
 export function RenameScreen({ navigation, route }: ScreenProps<'Rename'>): ReactNode {
   const { address } = route.params;
-  const { hosts } = useSession();
+  const { hosts } = useAppSession();
   const current = useHost(address)?.name ?? '';
   const [typed, setTyped] = useState(current);
   const [problem, setProblem] = useState<NameProblem | null>(null);

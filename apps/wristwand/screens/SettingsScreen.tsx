@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { SubPage } from '@/components/ui/SubPage';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { changeSettings, TOGGLES } from '@/stores/saved';
 import { t } from '@/translations';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { saved } = useSession().stores;
+  const { saved } = useAppSession().stores;
   const settings = useSessionState('saved', (state) => state.settings);
 
   return (

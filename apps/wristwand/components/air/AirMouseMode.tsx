@@ -6,14 +6,14 @@ import { PhoneButtons } from '@/components/air/PhoneButtons';
 import { ToolsDrawer } from '@/components/air/ToolsDrawer';
 import { WatchButtons } from '@/components/air/WatchButtons';
 import { WearDrawer } from '@/components/air/WearDrawer';
-import { chipArea, ModeChip } from '@/components/control/ModeChip';
+import { chipArea, ModeMenuChip } from '@/components/control/ModeMenuChip';
 import { Covered } from '@/components/ui/Covered';
 import { Prompt } from '@/components/ui/Prompt';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { palette, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useRecentlyChanged } from '@/hooks/useRecentlyChanged';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 import { placeAt } from '@/utils/placeAt';
 
@@ -22,7 +22,7 @@ const TAB_WIDTH = 76;
 const DRAWER_LOCKOUT_MS = 250;
 
 export function AirMouseMode(): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const display = useDisplay();
   const hasGyroscope = useSessionState('control', (state) => state.hasGyroscope);
   const isDrawerOpen = useSessionState('control', ({ panel }) => panel === 'wearDrawer' || panel === 'toolsDrawer');
@@ -47,7 +47,7 @@ export function AirMouseMode(): ReactNode {
         <TouchSurface sink={background} style={styles.fill} />
         {display.phone ? <PhoneButtons /> : <WatchButtons />}
         <TouchSurface sink={background} style={placeAt(chipArea(display))}>
-          <ModeChip />
+          <ModeMenuChip />
         </TouchSurface>
         <TouchSurface
           sink={background}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { SurfaceButton } from '@/components/ui/SurfaceButton';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useAirTouch } from '@/hooks/useAirTouch';
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 const FACES = {
@@ -27,9 +27,9 @@ export function ClickButton({ side, style }: ClickButtonProps): ReactNode {
     <TouchSurface sink={sink} style={[styles.button, lit && styles.lit, style]}>
       <SurfaceButton label={t(name)} onActivate={tap} style={styles.face}>
         <Glyph name={icon} tone={lit ? 'accent' : 'text'} size={22} />
-        <Label kind="caption" tone={lit ? 'accent' : 'muted'}>
+        <StyledText kind="caption" tone={lit ? 'accent' : 'muted'}>
           {t(name)}
-        </Label>
+        </StyledText>
       </SurfaceButton>
     </TouchSurface>
   );

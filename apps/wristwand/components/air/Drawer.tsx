@@ -8,7 +8,7 @@ import { Grip } from '@/components/air/Grip';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, palette, SLIDE_MS, space } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useScreenEvent, useSession, useSessionState } from '@/hooks/useSession';
+import { useScreenEvent, useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 const PHONE_DEPTH = 320;
@@ -24,7 +24,7 @@ type DrawerProps = { panel: keyof typeof EDGES; children: ReactNode };
 
 /** Follows the swipe that opens it, and shuts with a swipe back or a tap beside its buttons. */
 export function Drawer({ panel, children }: DrawerProps): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const { phone, height, insets } = useDisplay();
   const { edge, freeEdge, inwards, openedBy } = EDGES[panel];
   const depth = phone ? Math.min(height, PHONE_DEPTH + insets[edge]) : height;

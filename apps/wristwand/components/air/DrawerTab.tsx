@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Grip } from '@/components/air/Grip';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, palette, space } from '@/constants/theme';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 /** What shows of the shut bottom drawer: its grip, or while Hold is on a badge that ends it. */
 export function DrawerTab(): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const holdActive = useSessionState('control', (state) => state.holdActive);
 
   return holdActive ? (
     <Tappable onPress={() => controls.toggleHold()} style={styles.tab}>
       <View aria-live="polite" style={styles.badge}>
-        <Label kind="caption" tone="onAccent">
+        <StyledText kind="caption" tone="onAccent">
           {t('air.holding')}
-        </Label>
+        </StyledText>
       </View>
     </Tappable>
   ) : (

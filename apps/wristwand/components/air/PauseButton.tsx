@@ -8,7 +8,7 @@ import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, palette, TARGET } from '@/constants/theme';
 import { useAirTouch } from '@/hooks/useAirTouch';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useScreenEvent, useSessionState } from '@/hooks/useSession';
+import { useScreenEvent, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 /** The gap that contains the dwell ring. It is outside the touch target, since Android's hit areas are rectangular. */

@@ -9,14 +9,14 @@ import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useAirTouch } from '@/hooks/useAirTouch';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 const SCROLL_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Laid out like a mouse, under the thumb. A strip stands in for the crown. */
 export function PhoneButtons(): ReactNode {
-  const { air } = useSession().controls;
+  const { air } = useAppSession().controls;
   const { insets } = useDisplay();
   const strip = useAirTouch('scroll');
   const paused = useSessionState('control', (state) => state.paused);

@@ -4,13 +4,13 @@ import { Drawer } from '@/components/air/Drawer';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { IconName } from '@/components/ui/icons';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t, type TextKey } from '@/translations';
 
 const COLUMN = 72;
 
 export function ToolsDrawer(): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const holdActive = useSessionState('control', (state) => state.holdActive);
   const slides = useSessionState('control', (state) => state.slides);
   const dwellClick = useSessionState('control', (state) => state.dwellClick);

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 
 import { Drawer } from '@/components/air/Drawer';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { changeSettings } from '@/stores/saved';
 import { t } from '@/translations';
 
 const LEFT_TO_RIGHT: readonly WearMode[] = ['leftWrist', 'hand', 'rightWrist'];
 
 export function WearDrawer(): ReactNode {
-  const { stores, controls, platform } = useSession();
+  const { stores, controls, platform } = useAppSession();
   const { phone } = useDisplay();
   const current = useSessionState('saved', ({ settings }) => settings.wearMode);
 
@@ -32,9 +32,9 @@ export function WearDrawer(): ReactNode {
 
   return (
     <Drawer panel="wearDrawer">
-      <Label kind="title" role="heading">
+      <StyledText kind="title" role="heading">
         {t('air.wornOn')}
-      </Label>
+      </StyledText>
       <ButtonRow column={50} buttons={LEFT_TO_RIGHT.map(createWearModeButton)} />
     </Drawer>
   );

@@ -8,7 +8,7 @@ import { Page } from '@/components/ui/Page';
 import { RoundButton, type RoundButtonProps } from '@/components/ui/RoundButton';
 import { palette, space, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 type Slot = keyof typeof MEDIA_KEY | 'close';
@@ -22,7 +22,7 @@ const GRID: readonly (readonly Slot[])[] = [
 const ROUND_PLAY_SIZE = 64;
 
 export function MediaPanel(): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const { phone, round, width, scale } = useDisplay();
 
   const buttonFor = (slot: Slot): RoundButtonProps => {

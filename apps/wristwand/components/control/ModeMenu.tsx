@@ -8,12 +8,12 @@ import { PillButton } from '@/components/ui/PillButton';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
 import { space } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import type { Mode } from '@/stores/control';
 import { t } from '@/translations';
 
 export function ModeMenu(): ReactNode {
-  const { controls } = useSession();
+  const { controls } = useAppSession();
   const { phone, round } = useDisplay();
   const current = useSessionState('control', ({ mode }) => mode);
 

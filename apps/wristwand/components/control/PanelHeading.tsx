@@ -4,7 +4,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Note } from '@/components/ui/Note';
 import { PageBody } from '@/components/ui/PageBody';
 import { useHost } from '@/hooks/useHosts';
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 /** A phone has room above a panel's buttons to say which host they work. */

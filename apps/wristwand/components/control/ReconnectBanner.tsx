@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, palette, space } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { RECONNECT_ATTEMPTS } from '@/session/link/Link';
 import { t } from '@/translations';
 
 export function ReconnectBanner(): ReactNode {
-  const { link } = useSession();
+  const { link } = useAppSession();
   const { phone } = useDisplay();
   const attempt = useSessionState('connection', (state) => state.attempt);
 
@@ -23,10 +23,10 @@ export function ReconnectBanner(): ReactNode {
           onPress={() => link.retryNow()}
           style={[styles.banner, phone && styles.roomy]}
         >
-          <Label kind="strong">{t('link.banner')}</Label>
-          <Label kind="caption" tone="bad">
+          <StyledText kind="strong">{t('link.banner')}</StyledText>
+          <StyledText kind="caption" tone="bad">
             {attempt === 0 ? t('link.aboutToRetry') : t('link.attempt', { attempt, attempts: RECONNECT_ATTEMPTS })}
-          </Label>
+          </StyledText>
         </Tappable>
       </View>
       <RoundButton

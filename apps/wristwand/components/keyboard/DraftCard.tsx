@@ -7,7 +7,7 @@ import { DraftText } from '@/components/keyboard/DraftText';
 import { Note } from '@/components/ui/Note';
 import { corner, getLineHeight, palette, space, typeScale } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 /** An estimate for the smallest watch. Text beyond `MAX_VISIBLE_LINES` scrolls inside the card. */

@@ -3,13 +3,13 @@ import { Keyboard, type StyleProp, type TextStyle } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 type DraftFieldProps = { onDone: () => void; style: StyleProp<TextStyle> };
 
 export function DraftField({ onDone, style }: DraftFieldProps): ReactNode {
-  const { controls, stores } = useSession();
+  const { controls, stores } = useAppSession();
   const { phone } = useDisplay();
   const [initialText] = useState(() => stores.draft.getState().text);
 

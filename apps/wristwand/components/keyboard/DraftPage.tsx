@@ -1,7 +1,7 @@
 import { splitCharacters } from '@wristwand/hid';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ModeChip } from '@/components/control/ModeChip';
+import { ModeMenuChip } from '@/components/control/ModeMenuChip';
 import { DraftCard } from '@/components/keyboard/DraftCard';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,14 +9,14 @@ import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import type { RoundButtonProps } from '@/components/ui/RoundButton';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { MAX_PREVIEW_LENGTH, MAX_TEXT_LENGTH } from '@/stores/draft';
 import { t } from '@/translations';
 
 type DraftPageProps = { disabled: boolean };
 
 export function DraftPage({ disabled }: DraftPageProps): ReactNode {
-  const { controls, platform } = useSession();
+  const { controls, platform } = useAppSession();
   const { composer } = controls;
   const { phone } = useDisplay();
   const { text, capsLock, result } = useSessionState('draft', (state) => state);
@@ -42,7 +42,7 @@ export function DraftPage({ disabled }: DraftPageProps): ReactNode {
 
   return (
     <Page top={0}>
-      <ModeChip />
+      <ModeMenuChip />
       <DraftCard characters={characters} editing={editing} onEditing={setEditing} />
       {capsLock ? (
         <ListRow

@@ -2,7 +2,7 @@ import { canType } from '@wristwand/hid';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { palette } from '@/constants/theme';
 import { MAX_TEXT_LENGTH } from '@/stores/draft';
 
@@ -36,10 +36,10 @@ export function DraftText({ characters, onEdit, style }: DraftTextProps): ReactN
   return (
     <ScrollView nestedScrollEnabled persistentScrollbar style={style} contentContainerStyle={styles.content}>
       <Pressable accessible={false} tabIndex={-1} onPress={onEdit} style={styles.content}>
-        <Label align="left">
+        <StyledText align="left">
           {marked(characters.slice(0, MAX_TEXT_LENGTH))}
           <Text style={styles.excess}>{characters.slice(MAX_TEXT_LENGTH).join('')}</Text>
-        </Label>
+        </StyledText>
       </Pressable>
     </ScrollView>
   );

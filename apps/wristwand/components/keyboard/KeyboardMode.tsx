@@ -4,7 +4,7 @@ import { DraftPage } from '@/components/keyboard/DraftPage';
 import { Listening } from '@/components/keyboard/Listening';
 import { Sending } from '@/components/keyboard/Sending';
 import { useRecentlyChanged } from '@/hooks/useRecentlyChanged';
-import { useSessionState } from '@/hooks/useSession';
+import { useSessionState } from '@/hooks/useAppSession';
 
 /** After a layout change, a late or repeated tap on the previous layout must not press Send, Enter or Clear. */
 const LAYOUT_CHANGE_LOCKOUT_MS = 400;

@@ -7,7 +7,7 @@ import { Note } from '@/components/ui/Note';
 import { Page } from '@/components/ui/Page';
 import { PageBody } from '@/components/ui/PageBody';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 /** Only the newest characters show, so that a long dictation doesn't push the buttons off the screen. */
@@ -16,7 +16,7 @@ const SHOWN = { watch: 32, phone: 300 };
 type ListeningProps = { heard: string };
 
 export function Listening({ heard }: ListeningProps): ReactNode {
-  const { composer } = useSession().controls;
+  const { composer } = useAppSession().controls;
   const newest = splitCharacters(heard)
     .slice(-SHOWN[useDisplay().phone ? 'phone' : 'watch'])
     .join('');

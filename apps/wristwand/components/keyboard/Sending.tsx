@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Note } from '@/components/ui/Note';
 import { RingPage } from '@/components/ui/RingPage';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 type SendingProps = { done: number; total: number };
 
 export function Sending({ done, total }: SendingProps): ReactNode {
-  const { composer } = useSession().controls;
+  const { composer } = useAppSession().controls;
 
   return (
     <RingPage

@@ -7,7 +7,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { SurfaceButton } from '@/components/ui/SurfaceButton';
 import { corner, palette } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { placeAt } from '@/utils/placeAt';
 
 /** A circle cuts off most of a corner zone, so its arrow moves this share of the diameter towards the centre. */
@@ -22,7 +22,7 @@ function spanOf(band: Band, length: number): [start: number, size: number] {
 }
 
 export function ArrowZone({ zone: { column, row }, label, lit }: ArrowZoneProps): ReactNode {
-  const { controls, platform } = useSession();
+  const { controls, platform } = useAppSession();
   const display = useDisplay();
   const [x, width] = spanOf(column, display.width);
   const [y, height] = spanOf(row, display.height);

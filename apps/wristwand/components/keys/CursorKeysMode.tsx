@@ -2,18 +2,18 @@ import { EDGE_SHARE, LONG_PRESS_MS, sameZone, type CentreKey, type Zone } from '
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ModeChip } from '@/components/control/ModeChip';
+import { ModeMenuChip } from '@/components/control/ModeMenuChip';
 import { ArrowZone } from '@/components/keys/ArrowZone';
 import { SwipeHint } from '@/components/keys/SwipeHint';
 import { Fading } from '@/components/ui/Fading';
 import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Ring } from '@/components/ui/Ring';
 import { SurfaceButton } from '@/components/ui/SurfaceButton';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, palette, space } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useScreenEvent, useSession, useSessionState } from '@/hooks/useSession';
+import { useScreenEvent, useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
 const FLASH_MS = 400;
@@ -33,7 +33,7 @@ const CORNERS = [
 ] as const;
 
 export function CursorKeysMode(): ReactNode {
-  const { keys } = useSession().controls;
+  const { keys } = useAppSession().controls;
   const { phone, width, height } = useDisplay();
   useEffect(() => keys.setSize({ width, height }), [keys, width, height]);
 
@@ -73,15 +73,15 @@ export function CursorKeysMode(): ReactNode {
         {touched ? null : <SwipeHint />}
         {flash ? (
           <Fading key={flash.count} afterMs={FLASH_MS} style={styles.flash}>
-            <Label kind="strong" tone="onAccent">
+            <StyledText kind="strong" tone="onAccent">
               {t(`keys.name.${flash.key}`)}
-            </Label>
+            </StyledText>
           </Fading>
         ) : null}
       </TouchSurface>
       {phone ? (
         <View style={styles.chip}>
-          <ModeChip compact />
+          <ModeMenuChip compact />
         </View>
       ) : null}
     </>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Fading } from '@/components/ui/Fading';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { corner, HINT_MS, palette, space } from '@/constants/theme';
 import { t } from '@/translations';
 
@@ -17,19 +17,19 @@ const SWIPES: readonly (readonly [Direction, string])[] = [
 export function SwipeHint(): ReactNode {
   return (
     <Fading afterMs={HINT_MS} style={styles.card}>
-      <Label kind="caption" tone="muted">
+      <StyledText kind="caption" tone="muted">
         {t('keys.hint.swipe')}
-      </Label>
+      </StyledText>
       <View>
         {SWIPES.map(([direction, arrow]) => (
-          <Label key={direction} kind="caption" align="left">
+          <StyledText key={direction} kind="caption" align="left">
             {`${arrow} ${t(`keys.name.${SWIPE_KEYS[direction]}`)}`}
-          </Label>
+          </StyledText>
         ))}
       </View>
-      <Label kind="caption" tone="muted">
+      <StyledText kind="caption" tone="muted">
         {t('keys.hint.hold')}
-      </Label>
+      </StyledText>
     </Fading>
   );
 }

@@ -3,14 +3,14 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { chipArea, ModeChip } from '@/components/control/ModeChip';
+import { chipArea, ModeMenuChip } from '@/components/control/ModeMenuChip';
 import { FingerMark } from '@/components/touchpad/FingerMark';
 import { Fading } from '@/components/ui/Fading';
 import { Note } from '@/components/ui/Note';
 import { TouchSurface } from '@/components/ui/TouchSurface';
 import { corner, HINT_MS, palette, space } from '@/constants/theme';
 import { useDisplay, type Display } from '@/hooks/useDisplay';
-import { useSession } from '@/hooks/useSession';
+import { useAppSession } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 import { placeAt } from '@/utils/placeAt';
 
@@ -59,7 +59,7 @@ function watched(sink: TouchSink, onFingers: (fingers: Finger[]) => void): Touch
 }
 
 export function TouchpadMode(): ReactNode {
-  const { touchpad } = useSession().controls;
+  const { touchpad } = useAppSession().controls;
   const display = useDisplay();
   const menuArea = chipArea(display);
   useEffect(() => touchpad.setMenuArea(menuArea));
@@ -92,7 +92,7 @@ export function TouchpadMode(): ReactNode {
       <FingerMark fingers={fingers} index={0} />
       <FingerMark fingers={fingers} index={1} />
       <View style={placeAt(menuArea)}>
-        <ModeChip passive />
+        <ModeMenuChip passive />
       </View>
     </TouchSurface>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import type { IconName } from '@/components/ui/icons';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { corner, palette, space, TARGET, type Tone } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -32,15 +32,15 @@ export function ListRow({ label, tone, icon, detail, detailTone = 'muted', check
     >
       {icon ? <Glyph name={icon} tone={tone} size={18} /> : null}
       <View style={styles.words}>
-        <Label align="left" tone={tone}>
+        <StyledText align="left" tone={tone}>
           {label}
-        </Label>
+        </StyledText>
         {detail ? (
           // On Android, `aria-live` has an effect only on a View.
           <View aria-live="polite" collapsable={false}>
-            <Label align="left" kind="caption" tone={detailTone}>
+            <StyledText align="left" kind="caption" tone={detailTone}>
               {detail}
-            </Label>
+            </StyledText>
           </View>
         ) : null}
       </View>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label, type LabelProps } from '@/components/ui/Label';
+import { StyledText, type StyledTextProps } from '@/components/ui/StyledText';
 import { space } from '@/constants/theme';
 
-type NoteProps = LabelProps & {
+type NoteProps = StyledTextProps & {
   /** Has a screen reader say it when it appears or changes. */
   announce?: boolean;
 };
@@ -13,7 +13,7 @@ type NoteProps = LabelProps & {
 export function Note({ announce = false, kind = 'caption', tone = 'muted', ...rest }: NoteProps): ReactNode {
   return (
     <View style={styles.note} {...(announce && { role: 'alert', 'aria-live': 'polite', collapsable: false })}>
-      <Label kind={kind} tone={tone} {...rest} />
+      <StyledText kind={kind} tone={tone} {...rest} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, space, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -14,9 +14,9 @@ type PageTitleProps = { title: string; onBack?: () => void };
 export function PageTitle({ title, onBack }: PageTitleProps): ReactNode {
   const { phone } = useDisplay();
   const heading = (
-    <Label kind="title" role="heading">
+    <StyledText kind="title" role="heading">
       {title}
-    </Label>
+    </StyledText>
   );
 
   if (!onBack) return <View style={[styles.title, phone && styles.onPhone]}>{heading}</View>;

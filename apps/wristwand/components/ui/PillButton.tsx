@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -13,9 +13,9 @@ export function PillButton({ label, onPress, primary = false }: PillButtonProps)
 
   return (
     <Tappable onPress={onPress} style={[styles.pill, phone ? styles.onPhone : styles.onWatch, primary && styles.primary]}>
-      <Label kind="strong" tone={primary ? 'onAccent' : 'text'}>
+      <StyledText kind="strong" tone={primary ? 'onAccent' : 'text'}>
         {label}
-      </Label>
+      </StyledText>
     </Tappable>
   );
 }

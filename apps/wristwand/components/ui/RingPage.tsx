@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import type { IconName } from '@/components/ui/icons';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Page } from '@/components/ui/Page';
 import { PageBody } from '@/components/ui/PageBody';
 import { Ring } from '@/components/ui/Ring';
@@ -35,9 +35,9 @@ export function RingPage({ fill, icon, figure, role, action, children }: RingPag
         <PageBody>
           <View style={[styles.figure, phone && styles.dial]}>
             {phone ? <Glyph name={icon} tone="accent" /> : null}
-            <Label kind="digits" role={role}>
+            <StyledText kind="digits" role={role}>
               {figure}
-            </Label>
+            </StyledText>
             {phone ? ring : null}
           </View>
           {children}

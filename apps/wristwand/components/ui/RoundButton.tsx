@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
 import type { IconName } from '@/components/ui/icons';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -37,9 +37,9 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
         <Glyph name={icon} tone={lit ? 'onAccent' : 'text'} size={size * 0.42} />
       </View>
       {caption === null ? null : (
-        <Label kind="caption" tone={lit ? 'accent' : 'muted'}>
+        <StyledText kind="caption" tone={lit ? 'accent' : 'muted'}>
           {caption}
-        </Label>
+        </StyledText>
       )}
     </Tappable>
   );

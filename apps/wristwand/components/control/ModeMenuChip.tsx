@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/components/ui/Glyph';
-import { Label } from '@/components/ui/Label';
+import { StyledText } from '@/components/ui/StyledText';
 import { SurfaceButton } from '@/components/ui/SurfaceButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, palette, space, TARGET } from '@/constants/theme';
 import { useDisplay, type Display } from '@/hooks/useDisplay';
-import { useSession, useSessionState } from '@/hooks/useSession';
+import { useAppSession, useSessionState } from '@/hooks/useAppSession';
 import { t } from '@/translations';
 
-type ModeChipProps = {
+type ModeMenuChipProps = {
   /** The TouchSurface beneath it decides what is a tap. */
   passive?: boolean;
   /** Omits the mode name on a phone. */
@@ -25,8 +25,8 @@ export function chipArea({ phone, width: screenWidth, insets }: Display): Screen
 }
 
 /** Shows the link and the mode, and opens the mode menu. */
-export function ModeChip({ passive = false, compact = false }: ModeChipProps): ReactNode {
-  const { controls } = useSession();
+export function ModeMenuChip({ passive = false, compact = false }: ModeMenuChipProps): ReactNode {
+  const { controls } = useAppSession();
   const display = useDisplay();
   const mode = useSessionState('control', (state) => state.mode);
   const connected = useSessionState('connection', ({ status }) => status === 'connected');
@@ -39,7 +39,7 @@ export function ModeChip({ passive = false, compact = false }: ModeChipProps): R
     <View style={[styles.chip, display.phone && styles.onPhone]}>
       <View style={[styles.dot, { backgroundColor: connected ? palette.good : palette.bad }]} />
       <Glyph name={mode} tone="muted" size={14} />
-      {display.phone && !compact ? <Label kind="caption">{t(`modes.name.${mode}`)}</Label> : null}
+      {display.phone && !compact ? <StyledText kind="caption">{t(`modes.name.${mode}`)}</StyledText> : null}
     </View>
   );
 

@@ -7,9 +7,9 @@ import type { Stores } from '@/stores';
 
 export const SessionContext = createContext<Session | null>(null);
 
-export function useSession(): Session {
+export function useAppSession(): Session {
   const session = use(SessionContext);
-  if (!session) throw new Error('useSession needs a SessionContext above it');
+  if (!session) throw new Error('useAppSession needs a SessionContext above it');
   return session;
 }
 
@@ -17,14 +17,14 @@ export function useSessionState<Name extends keyof Stores, Value>(
   name: Name,
   select: (state: ExtractState<Stores[Name]>) => Value,
 ): Value {
-  return useStore(useSession().stores[name], select);
+  return useStore(useAppSession().stores[name], select);
 }
 
 export function useScreenEvent<Name extends keyof ScreenEvents>(
   name: Name,
   listener: (event: ScreenEvents[Name]) => void,
 ): void {
-  const { screen } = useSession().controls;
+  const { screen } = useAppSession().controls;
   const onEvent = useEffectEvent(listener);
   useEffect(() => screen.on(name, (event) => onEvent(event)), [screen, name]);
 }

@@ -4,9 +4,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone, TypeStyle } from '@/constants/theme';
 import { useTypeStyle } from '@/hooks/useTypeStyle';
 
-export type LabelProps = TextProps & { kind?: TypeStyle; tone?: Tone; align?: 'center' | 'left' };
+export type StyledTextProps = TextProps & { kind?: TypeStyle; tone?: Tone; align?: 'center' | 'left' };
 
-export function Label({ kind = 'body', tone = 'text', align = 'center', style, ...rest }: LabelProps): ReactNode {
+export function StyledText({ kind = 'body', tone = 'text', align = 'center', style, ...rest }: StyledTextProps): ReactNode {
   const type = useTypeStyle(kind, tone);
   return <Text {...type} {...rest} style={[type.style, styles[align], kind === 'digits' && styles.digits, style]} />;
 }
