@@ -22,7 +22,7 @@ export function validateName(name: string): NameProblem | null {
 
 /** A Bluetooth name can be missing, or 248 bytes long. The end of the address tells nameless hosts apart. */
 export function displayNameOf({ name, address }: Pick<BondedHost, 'name' | 'address'>): string {
-  const characters = splitCharacters(tidyName(name ?? ''));
-  if (characters.length === 0) return t('devices.unnamed', { id: address.slice(-5) });
+  if (!name || BLANK_NAME.test(name)) return t('devices.unnamed', { id: address.slice(-5) });
+  const characters = splitCharacters(tidyName(name));
   return (characters.length > MAX_NAME_LENGTH ? [...characters.slice(0, MAX_NAME_LENGTH - 1), '…'] : characters).join('');
 }

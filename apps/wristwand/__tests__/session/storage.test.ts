@@ -102,3 +102,12 @@ test('a file with a byte order mark is read', async () => {
   const { stores } = await launch(({ files }) => files.disk.set(SAVED_FILE, `\ufeff${JSON.stringify(FORMAT_1)}`));
   expect(stores.saved.getState().hosts).toEqual(FORMAT_1.hosts);
 });
+
+test('the record of a host with a zero-width Bluetooth name is loaded after a restart', async () => {
+  const { hosts, laptop, files, pass } = await launch();
+  laptop.name = '\u200b';
+  hosts.rename(LAPTOP, 'Desk');
+  await pass();
+  const restartedApp = await launch((platform) => platform.files.disk.set(SAVED_FILE, files.disk.get(SAVED_FILE)));
+  expect(restartedApp.hosts.recordOf(LAPTOP)).toMatchObject({ displayName: 'Unnamed 00:01', customName: 'Desk' });
+});
