@@ -2,6 +2,7 @@ import type { WearMode } from '@wristwand/input';
 import { createStore } from 'zustand/vanilla';
 
 import { createTremor, type ArmPose } from '../../../test/standIns/arm';
+import { RADIANS_PER_DEGREE } from '../../../test/standIns/traces';
 import { clamp } from '../../computer/desktop/desktop';
 
 /** In degrees from straight ahead. */
@@ -18,7 +19,6 @@ export type ArmDials = {
 
 export const DEGREES_PER_DRAGGED_PIXEL = 0.125;
 const REACH: Aim = { right: 70, up: 50 };
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const STEERING_DEGREES_PER_SECOND = 16;
 /** The time constant, in seconds, with which the arm follows its aim. It smooths a mouse's steps. */
 const FOLLOW_SECONDS = 0.04;
